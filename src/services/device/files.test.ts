@@ -91,6 +91,15 @@ describe.each([
   });
 });
 
+test('a failed deletion after the retention period does not throw', async () => {
+  await files.shareJson('backup.json', 'content');
+  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('Unable to delete');
+  });
+
+  expect(() => jest.advanceTimersByTime(SHARED_FILE_RETENTION_MS)).not.toThrow();
+});
+
 describe('PDF layout', () => {
   test('has page margins on iOS', async () => {
     await files.sharePdf('report.pdf', 'content');

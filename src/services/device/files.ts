@@ -26,12 +26,21 @@ function createShareDirectory(): Directory {
   return directory;
 }
 
+function deleteSharedFile(file: File): void {
+  try {
+    file.parentDirectory.delete();
+  } catch {
+    // An error thrown in a timer crashes the app. The directory is either gone already, or is left
+    // for `deleteTemporaryFiles` at the next launch.
+  }
+}
+
 async function shareFile(file: File, options: SharingOptions): Promise<void> {
   try {
     await shareAsync(file.uri, options);
   } finally {
     // `shareAsync` resolves when the sheet closes, which can be before the receiving app reads.
-    setTimeout(() => deleteIfExists(file.parentDirectory), SHARED_FILE_RETENTION_MS);
+    setTimeout(() => deleteSharedFile(file), SHARED_FILE_RETENTION_MS);
   }
 }
 
