@@ -33,7 +33,7 @@ export function createDeviceBilling(): BillingService {
     async restore() {
       await syncPurchases(nativeModule);
       const productId = findActiveProductId(await queryPurchases(nativeModule));
-      // An offline store can report no purchases from an empty cache. The product query then rejects.
+      // An offline store can report no purchases from an empty cache; the product query detects it.
       if (productId === null) await queryProducts(nativeModule);
       return productId;
     },
