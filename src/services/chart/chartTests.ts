@@ -1,0 +1,25 @@
+import { MAX_CHART_POINT_COUNT } from '../../constants/limits';
+import type { TestResult } from '../userData/schema';
+
+export function getRecentTests(tests: readonly TestResult[]): TestResult[] {
+  return tests.slice(-MAX_CHART_POINT_COUNT);
+}
+
+/**
+ * Splits the full-length tests into consecutive groups and returns the median test of each, so
+ * that an overview of any length plots only results that the user really had.
+ */
+export function getMedianTests(tests: readonly TestResult[]): TestResult[] {
+  const fullTests = tests.filter((test) => test.completedFullTime);
+  const groupCount = Math.min(MAX_CHART_POINT_COUNT, fullTests.length);
+  const groups = Array.from({ length: groupCount }, (_, groupIndex) =>
+    fullTests.slice(
+      Math.floor((groupIndex * fullTests.length) / groupCount),
+      Math.floor(((groupIndex + 1) * fullTests.length) / groupCount),
+    ),
+  );
+  return groups.flatMap((group) => {
+    const sortedGroup = group.sort((first, second) => first.count - second.count);
+    return sortedGroup[Math.floor((sortedGroup.length - 1) / 2)] ?? [];
+  });
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+
+import { userDataSchema, type UserData } from './schema';
+
+const APP_MARKER = 'upstanding';
+const FORMAT_VERSION = 1;
+
+const headerSchema = z.object({ app: z.literal(APP_MARKER), formatVersion: z.int() });
+
+const documentSchema = z.object({
+  app: z.literal(APP_MARKER),
+  formatVersion: z.literal(FORMAT_VERSION),
+  savedAt: z.iso.datetime(),
+  data: userDataSchema,
+});
+
+/** The format of both the stored data and a backup file. */
+export type UserDataDocument = z.infer<typeof documentSchema>;
+
+export type DocumentProblem = 'empty' | 'truncated' | 'foreign' | 'unsupportedVersion' | 'invalid';
+
+type ParsedDocument =
+  { status: 'parsed'; document: UserDataDocument } | { status: DocumentProblem };
+
+export function serializeDocument(data: UserData, wallTimeMs: number): string {
+  const document: UserDataDocument = {
+    app: APP_MARKER,
+    formatVersion: FORMAT_VERSION,
+    savedAt: new Date(wallTimeMs).toISOString(),
+    data,
+  };
+  return JSON.stringify(document);
+}
+
+function classifyMalformedJson(json: string): DocumentProblem {
+  const documentPrefix = `{"app":"${APP_MARKER}"`;
+  const jsonPrefix = json.slice(0, 200).replace(/\s/g, '').slice(0, documentPrefix.length);
+  return documentPrefix.startsWith(jsonPrefix) ? 'truncated' : 'foreign';
+}
+
+export function parseDocument(text: string): ParsedDocument {
+  // `trim` also removes a byte order mark.
+  const json = text.trim();
+  if (json === '') return { status: 'empty' };
+
+  let value: unknown;
+  try {
+    value = JSON.parse(json);
+  } catch {
+    return { status: classifyMalformedJson(json) };
+  }
+
+  const header = headerSchema.safeParse(value);
+  if (!header.success) return { status: 'foreign' };
+  if (header.data.formatVersion > FORMAT_VERSION) return { status: 'unsupportedVersion' };
+
+  const document = documentSchema.safeParse(value);
+  return document.success ? { status: 'parsed', document: document.data } : { status: 'invalid' };
+}
