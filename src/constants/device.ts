@@ -1,6 +1,3 @@
-/** Android's SQLite cursor window holds 2 MiB; a larger value is written but cannot be read. */
-export const MAX_STORAGE_VALUE_BYTES = 2_000_000;
-
 export const SPEECH_LANGUAGE = 'en';
 export const SPEECH_ENGINE_TIMEOUT_MS = 3000;
 
