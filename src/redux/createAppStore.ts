@@ -14,8 +14,6 @@ import type { AppDispatch, Dependencies, RootState } from './types';
 
 export interface AppStore extends Store<RootState> {
   dispatch: AppDispatch;
-  /** Cancels all listeners with their timers and sensor subscription. */
-  dispose(): void;
 }
 
 export function createAppStore(services: Services): AppStore {
@@ -36,7 +34,7 @@ export function createAppStore(services: Services): AppStore {
   addSettingsCueListeners(startListening);
   addReminderListeners(startListening);
 
-  const store = configureStore({
+  return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -46,6 +44,4 @@ export function createAppStore(services: Services): AppStore {
         serializableCheck: false,
       }).prepend(listenerMiddleware.middleware),
   });
-
-  return { ...store, dispose: listenerMiddleware.clearListeners };
 }

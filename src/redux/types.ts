@@ -1,4 +1,9 @@
-import type { ThunkAction, TypedStartListening, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  TypedStartListening,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { UserDataRepository } from '../services/persistence/userDataRepository';
 import type { Services } from '../services/types';

@@ -27,7 +27,8 @@ export function addTestCueListeners(startListening: StartListening): void {
   startListening({
     actionCreator: testStarted,
     effect: (action, { dispatch }) => {
-      if (action.payload.countingMode === 'sensor') dispatch(playCue({ speech: SPOKEN_TEXT.leadIn }));
+      if (action.payload.countingMode === 'sensor')
+        dispatch(playCue({ speech: SPOKEN_TEXT.leadIn }));
     },
   });
 

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Product } from '../../services/billing/types';
+import { entitlementReceived } from '../subscription/subscriptionSlice';
 
 export type StoreOperation = 'loading' | 'buying' | 'restoring';
 
@@ -68,6 +69,11 @@ export const paywallSlice = createSlice({
     outcomeDismissed(state) {
       state.outcome = null;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(entitlementReceived, (state, action) => {
+      if (action.payload.active && state.outcome === 'pending') state.outcome = 'purchased';
+    });
   },
   selectors: {
     selectPaywall: (state) => state,

@@ -18,7 +18,9 @@ export function loadPaywall(): AppThunk<Promise<void>> {
       const [products] = await Promise.all([billing.getProducts(), dispatch(refreshEntitlement())]);
       dispatch(productsLoaded(products));
     } catch (error) {
-      dispatch(productsFailed({ isStoreUnavailable: getBillingErrorCode(error) === 'unavailable' }));
+      dispatch(
+        productsFailed({ isStoreUnavailable: getBillingErrorCode(error) === 'unavailable' }),
+      );
     }
   };
 }
@@ -35,6 +37,8 @@ export function purchaseProduct(productId: string): AppThunk<Promise<void>> {
       dispatch(purchaseSettled(result.status));
     } catch (error) {
       dispatch(purchaseSettled(getBillingErrorCode(error)));
+      // The store may have completed the purchase before the error.
+      await dispatch(refreshEntitlement());
     }
   };
 }

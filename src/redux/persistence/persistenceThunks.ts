@@ -54,26 +54,25 @@ export function replaceUserData(data: UserData): AppThunk<Promise<WriteResult>> 
   };
 }
 
-/** Keeps the entitlement. Resolves to false when something could not be deleted. */
-export function deleteAllData(): AppThunk<Promise<boolean>> {
+function resetUserData(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const result = await dispatch(replaceUserData(EMPTY_USER_DATA));
+    if (result !== 'saved') throw new Error(`Writing the empty user data ended with "${result}"`);
+  };
+}
+
+/** Keeps the entitlement. Rejects when something could not be deleted. */
+export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository, files }) => {
-    try {
-      await Promise.all([repository.deleteRecoveryCopies(), files.deleteTemporaryFiles()]);
-    } catch {
-      return false;
-    }
-    return (await dispatch(replaceUserData(EMPTY_USER_DATA))) === 'saved';
+    await Promise.all([repository.deleteRecoveryCopies(), files.deleteTemporaryFiles()]);
+    await dispatch(resetUserData());
   };
 }
 
 /** Starts with empty data after a failed load, but only once a recovery copy is stored. */
-export function resetInvalidData(): AppThunk<Promise<boolean>> {
+export function resetInvalidData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repository }) => {
-    try {
-      await repository.createRecoveryCopy();
-    } catch {
-      return false;
-    }
-    return (await dispatch(replaceUserData(EMPTY_USER_DATA))) === 'saved';
+    await repository.createRecoveryCopy();
+    await dispatch(resetUserData());
   };
 }

@@ -35,7 +35,11 @@ function createPhase(
   nowMs: number,
 ): Pick<TestRun, 'phase' | 'phaseEndsAtMs' | 'secondsLeft'> {
   const durationMs = PHASE_DURATIONS_MS[phase];
-  return { phase, phaseEndsAtMs: nowMs + durationMs, secondsLeft: Math.ceil(durationMs / SECOND_MS) };
+  return {
+    phase,
+    phaseEndsAtMs: nowMs + durationMs,
+    secondsLeft: Math.ceil(durationMs / SECOND_MS),
+  };
 }
 
 function addSensorStand(run: TestRun): void {

@@ -19,14 +19,19 @@ import {
 /** Dispatched just before a full-length run becomes a result, so the sensor can add a last stand. */
 export const deadlineReached = createAction('testRun/deadlineReached');
 
-/** Returns false when a run or an unsaved result exists, or the requested retest is not open. */
-export function startTest(options: { isRetest: boolean; usesSensor: boolean }): AppThunk<boolean> {
+type StartOutcome = 'started' | 'hasUnsavedResult' | 'retestClosed';
+
+export function startTest(options: {
+  isRetest: boolean;
+  usesSensor: boolean;
+}): AppThunk<StartOutcome> {
   return (dispatch, getState, { clock }) => {
-    if (selectTestRun(getState()) || selectResultDraft(getState())) return false;
+    if (selectTestRun(getState())) return 'started';
+    if (selectResultDraft(getState())) return 'hasUnsavedResult';
     const { localDate } = dispatch(refreshTime());
     const step = selectPlanStep(getState());
     const retestPlanId = options.isRetest && step?.kind === 'retest' ? step.plan.id : null;
-    if (options.isRetest && !retestPlanId) return false;
+    if (options.isRetest && !retestPlanId) return 'retestClosed';
     dispatch(
       testStarted({
         nowMs: clock.getMonotonicTimeMs(),
@@ -35,7 +40,7 @@ export function startTest(options: { isRetest: boolean; usesSensor: boolean }): 
         retestPlanId,
       }),
     );
-    return true;
+    return 'started';
   };
 }
 

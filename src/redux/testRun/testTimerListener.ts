@@ -2,7 +2,14 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { calculateTickDelayMs } from '../../services/standTest/testRun';
 import type { StartListening } from '../types';
-import { phaseEntered, runClosed, selectTestRun, testFinished, testStarted, timerTicked } from './testRunSlice';
+import {
+  phaseEntered,
+  runClosed,
+  selectTestRun,
+  testFinished,
+  testStarted,
+  timerTicked,
+} from './testRunSlice';
 import { advanceTestRun } from './testRunThunks';
 
 /** Keeps one timeout pending while a run is timed; each tick's action schedules the next. */

@@ -1,7 +1,9 @@
+import type { WriteFailure } from '../persistence/userDataRepository';
 import { findInconsistency, type Inconsistency } from '../userData/consistency';
 import { parseDocument, type DocumentProblem, type UserDataDocument } from '../userData/document';
 
-export type BackupProblem = DocumentProblem | Inconsistency | 'tooLarge' | 'readFailed';
+export type BackupProblem =
+  DocumentProblem | Inconsistency | 'tooLarge' | 'readFailed' | WriteFailure;
 
 export type ParsedBackup =
   { status: 'valid'; document: UserDataDocument } | { status: 'refused'; problem: BackupProblem };

@@ -33,8 +33,9 @@ export function getPlanStep(
   const dayNumber = getNextDayNumber(plan);
   // A started session can always finish, whatever happened to the subscription since.
   if (session) {
-    const confirmedSetCount = session.repsDone.length;
-    return { kind: 'session', plan, dayNumber, prescription: session, confirmedSetCount };
+    const { sets, repsPerSet, restSec, support, repsDone } = session;
+    const prescription = { sets, repsPerSet, restSec, support };
+    return { kind: 'session', plan, dayNumber, prescription, confirmedSetCount: repsDone.length };
   }
   if (isTodayRecorded) return { kind: 'doneForToday', plan, dayNumber };
   if (!isDayUnlocked(dayNumber, subscriptionStatus)) return { kind: 'locked', plan, dayNumber };

@@ -32,6 +32,8 @@ export function calculateReminders(
     .filter((date) => !(hasUnrecordedStands && date === sessionDraft?.startedOn))
     .map((date) => parseLocalDate(date).setHours(settings.reminderHour, settings.reminderMinute))
     .filter((fireAtMs) => fireAtMs > now.wallTimeMs && fireAtMs <= horizonMs)
-    .filter((fireAtMs) => isDayUnlocked(dayNumber, getSubscriptionStatus(entitlementCache, fireAtMs)))
+    .filter((fireAtMs) =>
+      isDayUnlocked(dayNumber, getSubscriptionStatus(entitlementCache, fireAtMs)),
+    )
     .map((fireAtMs) => ({ fireAtMs, ...REMINDER_TEXT }));
 }

@@ -17,5 +17,7 @@ function renderValue(value: HtmlValue): string {
 
 /** Template tag that escapes every interpolated string. */
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Markup {
-  return { source: strings.map((text, index) => text + renderValue(values[index] ?? null)).join('') };
+  return {
+    source: strings.map((text, index) => text + renderValue(values[index] ?? null)).join(''),
+  };
 }

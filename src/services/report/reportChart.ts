@@ -20,7 +20,9 @@ function renderMarker(kind: MarkerKind, x: number, y: number): Markup {
 }
 
 function renderLegendEntry(kind: MarkerKind): Markup {
-  return html`<span><svg width="12" height="12">${renderMarker(kind, 6, 6)}</svg> ${MARKER_LABELS[kind]}</span>`;
+  return html`<span
+    ><svg width="12" height="12">${renderMarker(kind, 6, 6)}</svg> ${MARKER_LABELS[kind]}</span
+  >`;
 }
 
 function renderDateLabel(test: TestResult, x: number, anchor: string): Markup {
@@ -43,7 +45,10 @@ export function renderChart(tests: readonly TestResult[]): Markup {
   const dateLabels =
     firstPoint.x === lastPoint.x
       ? renderDateLabel(firstPoint.test, firstPoint.x, 'middle')
-      : [renderDateLabel(firstPoint.test, AXIS_LEFT, 'start'), renderDateLabel(lastPoint.test, WIDTH, 'end')];
+      : [
+          renderDateLabel(firstPoint.test, AXIS_LEFT, 'start'),
+          renderDateLabel(lastPoint.test, WIDTH, 'end'),
+        ];
 
   return html`
     <svg class="chart" viewBox="0 0 ${WIDTH} ${HEIGHT}" font-size="13">

@@ -27,7 +27,9 @@ export function createReportHtml(data: UserData, wallTimeMs: number): string {
   const omittedCount = data.tests.length - recentTests.length;
   const omittedNote =
     omittedCount > 0
-      ? html`<p>${formatQuantity(omittedCount, 'older test')} left out of the chart and the table.</p>`
+      ? html`<p>
+          ${formatQuantity(omittedCount, 'older test')} left out of the chart and the table.
+        </p>`
       : null;
   const sourceNote = compareWithReference(latestTest)
     ? html`<p>Reference: 25th percentile for age and sex. ${REFERENCE_CITATION}.</p>`
@@ -54,12 +56,19 @@ export function createReportHtml(data: UserData, wallTimeMs: number): string {
         </header>
         <div class="columns">${renderLatestResult(latestTest)}${renderComparison(data)}</div>
         <section>${renderPlanSummary(data.plans)}</section>
-        <section><h2>Stands per test</h2>${renderChart(recentTests)}</section>
-        <section><h2>Most recent tests</h2>${renderTestTable(recentTests)}${omittedNote}</section>
+        <section>
+          <h2>Stands per test</h2>
+          ${renderChart(recentTests)}
+        </section>
+        <section>
+          <h2>Most recent tests</h2>
+          ${renderTestTable(recentTests)}${omittedNote}
+        </section>
         <footer>
           <p>
-            Instructions given: armless chair about 43 cm (17 in) high, arms crossed on the chest, full stands for 30
-            seconds. Counts were entered or checked by the user, not by a clinician. Not a diagnosis.
+            Instructions given: armless chair about 43 cm (17 in) high, arms crossed on the chest,
+            full stands for 30 seconds. Counts were entered or checked by the user, not by a
+            clinician. Not a diagnosis.
           </p>
           ${sourceNote}
         </footer>

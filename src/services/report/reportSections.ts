@@ -40,11 +40,16 @@ export function renderLatestResult(test: TestResult): Markup {
       <h2>Latest result</h2>
       <p><span class="numeral">${test.count}</span> <b>${describeCountUnit(test)}</b></p>
       <p>${formatTestDate(test)}. ${describeConditions(test)}.</p>
-      ${reference &&
-      html`
-        <p class="verdict">${describeReferenceResult(reference)}</p>
-        <p>The reference is ${reference.norm.belowAverageThreshold} for ${describeReferenceGroup(reference.norm)}.</p>
-      `}
+      ${
+        reference &&
+        html`
+          <p class="verdict">${describeReferenceResult(reference)}</p>
+          <p>
+            The reference is ${reference.norm.belowAverageThreshold} for
+            ${describeReferenceGroup(reference.norm)}.
+          </p>
+        `
+      }
     </section>
   `;
 }
@@ -64,14 +69,19 @@ export function renderComparison({ tests, plans }: UserData): Markup {
   const baseline = tests.findLast(({ id }) => id === plan?.baselineTestId);
   const retest = tests.findLast(({ id }) => id === plan?.retestId);
   if (!baseline || !retest) {
-    return html`<section class="box"><h2>First test and retest</h2><p>No retest yet. It is taken on day 30 of a plan.</p></section>`;
+    return html`<section class="box">
+      <h2>First test and retest</h2>
+      <p>No retest yet. It is taken on day 30 of a plan.</p>
+    </section>`;
   }
   const comparison = compareTests(baseline, retest);
   const handNote = baseline.usedHands && retest.usedHands ? ' Hands were used in both.' : '';
   return html`
     <section class="box">
       <h2>First test and retest</h2>
-      <div class="columns">${renderComparedTest('first test', baseline)}${renderComparedTest('retest', retest)}</div>
+      <div class="columns">
+        ${renderComparedTest('first test', baseline)}${renderComparedTest('retest', retest)}
+      </div>
       <p class="verdict">${describeDifference(comparison)}</p>
       <p>${VERDICT_NOTES[comparison.verdict]}${handNote}</p>
     </section>
@@ -82,8 +92,12 @@ export function renderPlanSummary(plans: readonly Plan[]): Markup {
   const plan = plans.at(-1);
   if (!plan) return html`<p><b>30-day plan:</b> not started.</p>`;
   const startDate = formatDate(parseLocalDate(plan.startedAt), 'shortWithYear');
-  const earlierPlanNote = plans.length > 1 ? ` ${formatQuantity(plans.length - 1, 'earlier plan')}.` : '';
-  return html`<p><b>30-day plan: ${describeProgress(plan.days)}.</b> Started ${startDate}. ${PLAN_STATUS_LABELS[plan.status]}.${earlierPlanNote}</p>`;
+  const earlierPlanNote =
+    plans.length > 1 ? ` ${formatQuantity(plans.length - 1, 'earlier plan')}.` : '';
+  return html`<p>
+    <b>30-day plan: ${describeProgress(plan.days)}.</b> Started ${startDate}.
+    ${PLAN_STATUS_LABELS[plan.status]}.${earlierPlanNote}
+  </p>`;
 }
 
 export function renderTestTable(tests: readonly TestResult[]): Markup {
@@ -100,7 +114,13 @@ export function renderTestTable(tests: readonly TestResult[]): Markup {
   );
   return html`
     <table>
-      <tr><th>Date</th><th class="number">Stands</th><th class="number">Time</th><th>How it was done</th><th>Plan</th></tr>
+      <tr>
+        <th>Date</th>
+        <th class="number">Stands</th>
+        <th class="number">Time</th>
+        <th>How it was done</th>
+        <th>Plan</th>
+      </tr>
       ${rows}
     </table>
   `;

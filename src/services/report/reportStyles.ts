@@ -1,6 +1,8 @@
+import { PDF_MARGIN_PT } from '../../constants/device';
+
 /** Black on white, and short enough for one page of Letter, the shorter of the two paper sizes. */
 export const REPORT_STYLES = `
-  @page { margin: 13mm; }
+  @page { margin: ${PDF_MARGIN_PT}pt; }
   * { box-sizing: border-box; margin: 0; }
   body { font: 13px/1.35 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; }
   header { display: flex; justify-content: space-between; align-items: flex-end;

@@ -34,5 +34,7 @@ export function getPlanLink(
   const finishedPlan = plans.find((plan) => plan.retestId === testId);
   if (finishedPlan) return { kind: 'retest', planId: finishedPlan.id };
   const startedPlan = plans.findLast((plan) => plan.baselineTestId === testId);
-  return startedPlan ? { kind: 'baseline', planId: startedPlan.id } : { kind: 'adhoc', planId: null };
+  return startedPlan
+    ? { kind: 'baseline', planId: startedPlan.id }
+    : { kind: 'adhoc', planId: null };
 }

@@ -14,6 +14,8 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   invalid: `Some details in this backup are missing or damaged. ${TRY_ANOTHER}`,
   tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large to be an Upstanding backup. Please choose another file.`,
   readFailed: 'This file could not be opened. Save it to your phone first, then try again.',
+  writeFailed: 'The backup could not be saved on this phone. Free some space, then try again.',
+  storageLimit: `This backup holds more than Upstanding can store. ${TRY_ANOTHER}`,
   duplicateId: `This backup lists the same test or plan twice. ${TRY_ANOTHER}`,
   missingBaseline: `This backup has a plan without its first test. ${TRY_ANOTHER}`,
   missingRetest: `This backup has a plan without its retest. ${TRY_ANOTHER}`,
@@ -25,7 +27,7 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
 };
 
 export function describeContents({ tests, plans }: Pick<UserData, 'tests' | 'plans'>): string {
-  if (tests.length === 0) return 'No tests or plans';
+  if (tests.length === 0) return 'no tests or plans';
   const testText = formatQuantity(tests.length, 'test');
   if (plans.length === 0) return `${testText} and no plans`;
   const dayCount = plans.reduce((sum, plan) => sum + plan.days.length, 0);

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Text } from '../ui/Text';
+
+const SQUARE_RADIUS = 14;
+const ROUND_RADIUS = 999;
+
+interface CellAppearance {
+  fill: ColorName;
+  border: ColorName;
+  text: ColorName;
+  radius: number;
+}
+
+/** Each status differs by shape or outline as well as by color. */
+const APPEARANCES = {
+  done: { fill: 'primary', border: 'primary', text: 'onPrimary', radius: SQUARE_RADIUS },
+  partial: { fill: 'tint', border: 'primary', text: 'text', radius: ROUND_RADIUS },
+  next: { fill: 'accent', border: 'onAccent', text: 'onAccent', radius: SQUARE_RADIUS },
+  pending: {
+    fill: 'background',
+    border: 'background',
+    text: 'secondaryText',
+    radius: SQUARE_RADIUS,
+  },
+} satisfies Record<string, CellAppearance>;
+
+export type CellStatus = keyof typeof APPEARANCES;
+
+interface CalendarCellProps {
+  dayNumber: number;
+  status: CellStatus;
+  width: number;
+}
+
+export function CalendarCell({ dayNumber, status, width }: CalendarCellProps): ReactElement {
+  const { colors, text } = useTheme();
+  const appearance = APPEARANCES[status];
+  return (
+    <View
+      style={{
+        width,
+        height: Math.min(width, text.body.lineHeight * 2),
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: status === 'partial' ? 3 : 2,
+        borderRadius: appearance.radius,
+        borderColor: colors[appearance.border],
+        backgroundColor: colors[appearance.fill],
+      }}
+    >
+      <Text variant={status === 'pending' ? 'body' : 'strong'} color={appearance.text}>
+        {dayNumber}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { FREE_DAY_COUNT } from '../../../constants/limits';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectSubscriptionStatus } from '../../../redux/subscription/subscriptionSelectors';
+import type { ScreenProps } from '../../navigation/routes';
+import { ManageSubscriptionButton } from '../../plan/ManageSubscriptionButton';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { Paywall } from './Paywall';
+import { UnlockedNotice } from './UnlockedNotice';
+
+/** The Paywall from Settings, so that prices and Restore are reachable before day 4. */
+export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>): ReactElement {
+  const isSubscribed = useAppSelector(selectSubscriptionStatus) === 'active';
+  if (!isSubscribed)
+    return (
+      <Paywall title="Prices" introduction={`Days 1 to ${FREE_DAY_COUNT} of a plan are free.`} />
+    );
+
+  return (
+    <Screen
+      title="All 30 days are open"
+      primaryAction={{ label: 'Done', onPress: navigation.goBack }}
+    >
+      <UnlockedNotice />
+      <Text color="secondaryText">
+        Your subscription covers every plan. It renews until you cancel.
+      </Text>
+      <ManageSubscriptionButton />
+    </Screen>
+  );
+}

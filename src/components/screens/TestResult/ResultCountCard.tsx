@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { resultDraftEdited } from '../../../redux/userData/userDataSlice';
+import { describeCountUnit } from '../../../services/text/testText';
+import type { ResultDraft } from '../../../services/userData/schema';
+import { Card } from '../../ui/Card';
+import { CountStepper } from '../../ui/CountStepper';
+import { Text } from '../../ui/Text';
+
+function getCorrectionHint({ sensorCount, recordedCount }: ResultDraft): string {
+  if (sensorCount !== null)
+    return `The phone counted ${sensorCount}. Please check it, and use − and + if it is wrong.`;
+  if (recordedCount === 0) return 'Press + to enter your number. Hold it to go faster.';
+  return 'Miscounted? Use − and +.';
+}
+
+export function ResultCountCard({ draft }: { draft: ResultDraft }): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <Card style={{ gap: 4, paddingTop: 12 }}>
+      <CountStepper
+        count={draft.count}
+        onChange={(count) => dispatch(resultDraftEdited({ count }))}
+      />
+      <Text variant="strong" align="center">
+        {describeCountUnit(draft)}
+      </Text>
+      <Text color="secondaryText" align="center">
+        {getCorrectionHint(draft)}
+      </Text>
+      {draft.recordedCount === 0 && draft.completedFullTime && (
+        <Text color="secondaryText" align="center">
+          More than halfway up at the end counts as a stand.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { LEAD_IN_SEC } from '../../../constants/durations';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useSensorAvailability } from '../../../hooks/useSensorAvailability';
+import { prepareCues, speakText, stopSpeech } from '../../../redux/cues/cueThunks';
+import { startTest } from '../../../redux/testRun/testRunThunks';
+import { selectSettings } from '../../../redux/userData/userDataSelectors';
+import { settingsChanged } from '../../../redux/userData/userDataSlice';
+import { SPOKEN_TEXT } from '../../../services/text/spokenText';
+import { MovementPicture } from '../../illustrations/MovementPicture';
+import { PhonePlacementPicture } from '../../illustrations/PhonePlacementPicture';
+import { openFromHome } from '../../navigation/openFromHome';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { RowGroup } from '../../ui/RowGroup';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ToggleRow } from '../../ui/ToggleRow';
+import { SetupSteps } from './SetupSteps';
+
+export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>): ReactElement {
+  const { isRetest } = route.params;
+  const dispatch = useAppDispatch();
+  const prefersSensor = useAppSelector((state) => selectSettings(state).sensorAssistDefault);
+  const isSensorUnavailable = useSensorAvailability() === 'unavailable';
+  const usesSensor = prefersSensor && !isSensorUnavailable;
+  const sensorDetail = usesSensor ? 'On: you check it at the end' : 'Off: you or a helper taps';
+
+  useEffect(() => dispatch(prepareCues()), [dispatch]);
+
+  // After a run this screen is removed while covered, and the end cue must keep playing.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (navigation.isFocused()) dispatch(stopSpeech());
+      }),
+    [dispatch, navigation],
+  );
+
+  function handleStart(): void {
+    const outcome = dispatch(startTest({ isRetest, usesSensor }));
+    if (outcome === 'started') navigation.navigate('TestRun');
+    else openFromHome(navigation, { name: outcome === 'retestClosed' ? 'Today' : 'TestResult' });
+  }
+
+  function speakInstructions(): void {
+    dispatch(
+      speakText(usesSensor ? SPOKEN_TEXT.sensorInstructions : SPOKEN_TEXT.manualInstructions),
+    );
+  }
+
+  return (
+    <Screen
+      title="Set up your chair"
+      backAction={{ onPress: navigation.goBack }}
+      primaryAction={{ label: 'Start', onPress: handleStart }}
+    >
+      <MovementPicture support="arms_crossed" maxHeight={130} isAnimated />
+      <SetupSteps isRetest={isRetest} />
+      <Notice tone="warning" title="Stop for pain or dizziness." isStatic />
+      <RowGroup>
+        <ToggleRow
+          label="Let the phone count"
+          detail={isSensorUnavailable ? 'Not available' : sensorDetail}
+          isOn={usesSensor}
+          isDisabled={isSensorUnavailable}
+          onChange={(isOn) => dispatch(settingsChanged({ sensorAssistDefault: isOn }))}
+        />
+      </RowGroup>
+      {usesSensor && <PhonePlacementPicture figureHeight={170} />}
+      <Text color="secondaryText">
+        {usesSensor
+          ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
+          : 'Crossed arms cannot tap. On your own? Count aloud and enter the number at the end.'}
+      </Text>
+      <Button
+        label="Hear how it works"
+        variant="outline"
+        icon="volume-high"
+        onPress={speakInstructions}
+      />
+      <Text color="secondaryText">
+        No sound? Turn the volume up. The best chair has no arms and a seat about 17 inches (43 cm)
+        high.
+      </Text>
+    </Screen>
+  );
+}

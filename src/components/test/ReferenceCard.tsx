@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import type { ReferenceComparison } from '../../services/reference/reference';
+import { describeReferenceGroup, describeReferenceResult } from '../../services/text/testText';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+
+export function ReferenceCard({ reference }: { reference: ReferenceComparison }): ReactElement {
+  const navigation = useAppNavigation();
+  const { norm, isBelow } = reference;
+  const group = describeReferenceGroup(norm);
+  const subject = isBelow
+    ? `For ${group}`
+    : `The reference is ${norm.belowAverageThreshold} for ${group}`;
+  return (
+    <Card color="tint" style={{ gap: 4, paddingTop: 15, paddingBottom: 0 }}>
+      <Text variant="label">{describeReferenceResult(reference)}</Text>
+      <Text>{`${subject}, published by the CDC. It is a guide, not a diagnosis.`}</Text>
+      <TextLink
+        label="About this reference"
+        onPress={() => navigation.navigate('AboutReference')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectSettings } from '../../redux/userData/userDataSelectors';
+import { compareWithReference } from '../../services/reference/reference';
+import type { TestResult } from '../../services/userData/schema';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { TextLink } from '../ui/TextLink';
+import { ReferenceCard } from './ReferenceCard';
+
+/** The comparison of a saved test, or a link to add the profile that it needs. */
+export function SavedTestReference({ test }: { test: TestResult }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { birthYear, sex } = useAppSelector(selectSettings);
+  const reference = compareWithReference(test);
+  if (reference) return <ReferenceCard reference={reference} />;
+  if (birthYear !== null && sex !== null) return null;
+  const isComparable = test.completedFullTime && !test.usedHands;
+  return (
+    <TextLink
+      label={isComparable ? 'Add your age to compare with others' : 'Add your age for future tests'}
+      onPress={() => navigation.navigate('Profile')}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import type { ColorName, TextVariant } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+
+interface TextProps {
+  children: ReactNode;
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  isHeading?: boolean;
+  isUnderlined?: boolean;
+}
+
+/** Takes no style, so that no caller can go under the minimum size. The theme scales the font. */
+export function Text({
+  children,
+  variant = 'body',
+  color = 'text',
+  align,
+  isHeading = variant === 'title',
+  isUnderlined = false,
+}: TextProps): ReactElement {
+  const { colors, text } = useTheme();
+  return (
+    <NativeText
+      allowFontScaling={false}
+      role={isHeading ? 'heading' : undefined}
+      style={{
+        ...text[variant],
+        color: colors[color],
+        flexShrink: 1,
+        textAlign: align,
+        textDecorationLine: isUnderlined ? 'underline' : 'none',
+      }}
+    >
+      {children}
+    </NativeText>
+  );
+}
