@@ -16,7 +16,7 @@ export interface SimulationOptions {
   handlingEndMs?: number;
 }
 
-/** Position of the phone in the sagittal plane, and its forward rotation from the seated pose. */
+/** Position of the phone in the sagittal plane, and its forward rotation. */
 interface Pose {
   forwardM: number;
   upM: number;
@@ -25,17 +25,19 @@ interface Pose {
 
 const GRAVITY_M_PER_S2 = 9.81;
 const THIGH_LENGTH_M = 0.42;
-const KNEE_TO_POCKET_M = 0.3;
+const KNEE_TO_POCKET_M = 0.28;
 const HIP_TO_CHEST_M = 0.35;
-const THIGH_ROTATION_RAD = 1.4;
-/** Slow stands need a deep lean to bring the weight over the feet; fast ones use momentum. */
-const MAX_TRUNK_LEAN_RAD = 0.7;
-const TRUNK_LEAN_RAD_PER_S = 0.7;
+/** Elevation of the seated thigh above the horizontal. */
+const SEATED_THIGH_RAD = 0.15;
+const THIGH_ROTATION_RAD = 1.35;
+const TRUNK_LEAN_RAD = 0.7;
+/** A rise of at least this duration uses no momentum, and so the full trunk lean. */
+const SLOW_TRANSITION_MS = 1600;
 /** Duration limit of a rise or a descent. Longer cycles spend the remainder at rest. */
 const MAX_TRANSITION_MS = 3000;
 const TRANSITION_CYCLE_FRACTION = 0.48;
-/** Fraction of a rise spent leaning forward before the hips leave the seat. */
-const SEAT_OFF_FRACTION = 0.2;
+/** Fraction of a slow rise spent leaning forward before the hips leave the seat. */
+const SLOW_SEAT_OFF_FRACTION = 0.2;
 const HANDLING_FADE_MS = 1000;
 const TREMOR_HZ = 5;
 const NOISE_G = 0.005;
@@ -75,8 +77,11 @@ function computeRiseProgress(elapsedMs: number, options: SimulationOptions): num
 /** Two rigid segments: the thigh pivots on a fixed knee, and the trunk pivots on the hip. */
 function computeBodyPose(elapsedMs: number, options: SimulationOptions): Pose {
   const progress = computeRiseProgress(elapsedMs, options);
-  const extension = easeProgress((progress - SEAT_OFF_FRACTION) / (1 - SEAT_OFF_FRACTION));
-  const thighRad = THIGH_ROTATION_RAD * (options.riseFraction ?? 1) * extension;
+  const slowness = Math.min(1, getTransitionMs(options) / SLOW_TRANSITION_MS);
+  const seatOff = SLOW_SEAT_OFF_FRACTION * slowness ** 2;
+  const extension =
+    (options.riseFraction ?? 1) * easeProgress((progress - seatOff) / (1 - seatOff));
+  const thighRad = SEATED_THIGH_RAD + THIGH_ROTATION_RAD * extension;
   if (options.placement === 'pocket') {
     return {
       forwardM: -KNEE_TO_POCKET_M * Math.cos(thighRad),
@@ -84,11 +89,9 @@ function computeBodyPose(elapsedMs: number, options: SimulationOptions): Pose {
       pitchRad: thighRad,
     };
   }
-  const peakLeanRad = Math.min(
-    MAX_TRUNK_LEAN_RAD,
-    (TRUNK_LEAN_RAD_PER_S * getTransitionMs(options)) / 1000 / 2,
-  );
-  const leanRad = peakLeanRad * Math.sin(Math.PI * progress) ** 2;
+  // A slow stand leans from upright and back on each transition; a fast one sits already leaning.
+  const swing = slowness ** 2 * Math.sin(Math.PI * progress) ** 2;
+  const leanRad = TRUNK_LEAN_RAD * (swing + (1 - slowness) * (1 - extension));
   return {
     forwardM: -THIGH_LENGTH_M * Math.cos(thighRad) + HIP_TO_CHEST_M * Math.sin(leanRad),
     upM: THIGH_LENGTH_M * Math.sin(thighRad) + HIP_TO_CHEST_M * Math.cos(leanRad),

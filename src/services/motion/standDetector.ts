@@ -1,57 +1,74 @@
+import { COLD_START_DURATION_S, HANDLING_TIMEOUT_S } from '../../constants/motion';
+import { createMotionFilter, type MotionFrame } from './motionFilter';
+import { createRestTracker, type RestPose } from './restTracker';
+import { createStandCounter, type StandCounter } from './standCounter';
 import type { StandDetector } from './types';
-import { getAngleDeg, getMagnitude, interpolateVector, type Vector } from './vector';
 
-const GRAVITY_TIME_CONSTANT_S = 0.2;
-const BASELINE_TIME_CONSTANT_S = 4;
-const VELOCITY_TIME_CONSTANT_S = 1.5;
-const UPRIGHT_TILT_DEG = 60;
-const SEATED_TILT_DEG = 30;
-const TRANSITION_HEIGHT_M = 0.17;
+type Phase =
+  | { name: 'leadIn' }
+  | { name: 'awaitingRest'; remainingS: number }
+  | { name: 'counting'; counter: StandCounter }
+  | { name: 'finished' };
 
-/** Counts a stand when the phone has either tilted with the thigh or risen with the trunk. */
+function createCountingPhase(seatedPose: RestPose): Phase {
+  return { name: 'counting', counter: createStandCounter(seatedPose) };
+}
+
+/** Creates a detector for one test. Time and memory per sample are constant. */
 export function createStandDetector(): StandDetector {
-  let previousTimeMs = 0;
-  let gravity: Vector | null = null;
-  let seatedGravity: Vector | null = null;
-  let baselineG = 1;
-  let velocity = 0;
-  let travelM = 0;
-  let isCounting = false;
-  let posture: 'seated' | 'tilted' | 'raised' = 'seated';
+  const filter = createMotionFilter();
+  const restTracker = createRestTracker();
+  let phase: Phase = { name: 'leadIn' };
+  let reportedCount = 0;
+
+  function awaitRest(frame: MotionFrame, remainingS: number): Phase {
+    restTracker.addFrame(frame);
+    const hasTimedOut = remainingS <= frame.stepS;
+    const seatedPose = hasTimedOut ? restTracker.getCurrentPose() : restTracker.getRecentRest();
+    return seatedPose === null
+      ? { name: 'awaitingRest', remainingS: remainingS - frame.stepS }
+      : createCountingPhase(seatedPose);
+  }
+
+  /** A reported stand cannot be withdrawn, so after an overcount the next stand is not reported. */
+  function reportStand(estimatedCount: number): boolean {
+    if (estimatedCount <= reportedCount) return false;
+    reportedCount += 1;
+    return true;
+  }
 
   return {
     addSample(sample) {
-      if (!Number.isFinite(sample.timeMs + getMagnitude(sample))) return false;
-      const stepS = Math.min(0.1, Math.max(0, (sample.timeMs - previousTimeMs) / 1000));
-      previousTimeMs = sample.timeMs;
-      gravity = interpolateVector(gravity ?? sample, sample, stepS / GRAVITY_TIME_CONSTANT_S);
-      const accelerationG = getMagnitude(sample) - baselineG;
-      baselineG += (accelerationG * stepS) / BASELINE_TIME_CONSTANT_S;
-      velocity += (accelerationG * 9.81 - velocity / VELOCITY_TIME_CONSTANT_S) * stepS;
-      travelM = velocity * travelM < 0 ? 0 : travelM + velocity * stepS;
-      if (!isCounting) return false;
-
-      seatedGravity ??= gravity;
-      const tiltDeg = getAngleDeg(gravity, seatedGravity);
-      if (posture === 'seated') {
-        if (tiltDeg > UPRIGHT_TILT_DEG) posture = 'tilted';
-        else if (travelM > TRANSITION_HEIGHT_M) posture = 'raised';
-        return posture !== 'seated';
+      const frame = filter.addSample(sample);
+      if (frame === null) return false;
+      switch (phase.name) {
+        case 'leadIn':
+          restTracker.addFrame(frame);
+          return false;
+        case 'awaitingRest':
+          phase = awaitRest(frame, phase.remainingS);
+          return false;
+        case 'counting':
+          phase.counter.addFrame(frame);
+          return reportStand(phase.counter.getCount());
+        case 'finished':
+          return false;
       }
-      if (tiltDeg > UPRIGHT_TILT_DEG) posture = 'tilted';
-      if (posture === 'tilted' ? tiltDeg < SEATED_TILT_DEG : travelM < -TRANSITION_HEIGHT_M) {
-        posture = 'seated';
-      }
-      return false;
     },
     startCounting() {
-      isCounting = true;
-      seatedGravity = gravity;
-      travelM = 0;
+      if (phase.name !== 'leadIn') return;
+      const seatedPose = restTracker.getRecentRest();
+      const hasLeadIn = restTracker.getCurrentPose() !== null;
+      const timeoutS = hasLeadIn ? HANDLING_TIMEOUT_S : COLD_START_DURATION_S;
+      phase =
+        seatedPose === null
+          ? { name: 'awaitingRest', remainingS: timeoutS }
+          : createCountingPhase(seatedPose);
     },
     finishCounting() {
-      isCounting = false;
-      return posture === 'seated' && travelM > TRANSITION_HEIGHT_M / 2;
+      const hasFinalStand = phase.name === 'counting' && reportStand(phase.counter.getFinalCount());
+      phase = { name: 'finished' };
+      return hasFinalStand;
     },
   };
 }
