@@ -7,4 +7,5 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: [...expo.platforms, 'web'],
+  web: { favicon: '../assets/icon.png' },
 };
