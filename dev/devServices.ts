@@ -8,7 +8,7 @@ import { registerDevMenu } from './devMenu';
 import { applyScenario, loadDevState, saveDevState } from './devState';
 import { createFakeBilling } from './fakeBilling';
 import { createPreviewServices } from './preview/previewServices';
-import { takeScenarioParameter } from './preview/queryParameters';
+import { getTextScaleParameter, takeScenarioParameter } from './preview/queryParameters';
 import { SCENARIOS } from './scenarios';
 
 function createOffsetClock(clock: ClockService, offsetMs: number): ClockService {
@@ -24,7 +24,7 @@ export async function createDevServices(): Promise<Services> {
 
   if (isPreview) {
     const requestedName = takeScenarioParameter();
-    if (requestedName) await applyScenario(requestedName, deviceServices);
+    if (requestedName) await applyScenario(requestedName, deviceServices, getTextScaleParameter());
   } else {
     registerDevMenu(deviceServices);
   }

@@ -4,6 +4,7 @@ import { USER_DATA_KEY } from '../src/constants/storageKeys';
 import { saveEntitlementCache } from '../src/services/persistence/entitlementStorage';
 import type { Services, StorageService } from '../src/services/types';
 import { serializeDocument } from '../src/services/userData/document';
+import type { Settings } from '../src/services/userData/schema';
 import { SCENARIOS } from './scenarios';
 
 const DEV_STATE_KEY = 'upstanding-dev/state';
@@ -26,7 +27,11 @@ export function saveDevState(storage: StorageService, state: DevState): Promise<
 }
 
 /** Prepares storage for the next launch. Any name but `ADVANCE_ONE_DAY` replaces all data. */
-export async function applyScenario(name: string, { storage, clock }: Services): Promise<void> {
+export async function applyScenario(
+  name: string,
+  { storage, clock }: Services,
+  textScale: Settings['textScale'] = 'L',
+): Promise<void> {
   if (name === ADVANCE_ONE_DAY) {
     const state = await loadDevState(storage);
     await saveDevState(storage, { ...state, dayOffset: state.dayOffset + 1 });
@@ -43,7 +48,11 @@ export async function applyScenario(name: string, { storage, clock }: Services):
 
   const wallTimeMs = clock.getWallTimeMs();
   if (scenario.createData) {
-    const json = serializeDocument(scenario.createData(clock.getLocalDate()), wallTimeMs);
+    const data = scenario.createData(clock.getLocalDate());
+    const json = serializeDocument(
+      { ...data, settings: { ...data.settings, textScale } },
+      wallTimeMs,
+    );
     await storage.setItem(USER_DATA_KEY, scenario.corruptJson?.(json) ?? json);
   }
 

@@ -9,7 +9,7 @@ const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   hero: '#0F4C4A',
   onHero: '#FFFFFF',
-  heroTint: '#2C615F',
+  heroTint: '#4A7775',
   accent: '#F4BC52',
   onAccent: '#1B2423',
   divider: '#E2DBCB',

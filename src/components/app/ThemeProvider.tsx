@@ -8,7 +8,13 @@ import { ThemeContext } from '../../hooks/useTheme';
 import { selectSettings } from '../../redux/userData/userDataSelectors';
 import { calculateTextLayout } from '../../services/layout/textLayout';
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+interface ThemeProviderProps {
+  children: ReactNode;
+  /** Caps the text scale, for a region that cannot scroll. */
+  maxScale?: number;
+}
+
+export function ThemeProvider({ children, maxScale = Infinity }: ThemeProviderProps): ReactElement {
   const { accessibility } = useServices();
   const isDark = useColorScheme() === 'dark';
   const { width, height } = useWindowDimensions();
@@ -18,7 +24,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
     accessibility.getFontScale,
   );
   // A system font smaller than the default must not cancel "Extra large".
-  const scale = TEXT_SCALES[textScale] * Math.max(1, systemFontScale);
+  const scale = Math.min(maxScale, TEXT_SCALES[textScale] * Math.max(1, systemFontScale));
 
   const theme = useMemo(
     () => ({

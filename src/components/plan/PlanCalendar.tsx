@@ -73,5 +73,5 @@ export function PlanCalendar({ plan, marksNextDay = false }: PlanCalendarProps):
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: CELL_GAP },
 });

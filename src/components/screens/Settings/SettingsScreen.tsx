@@ -88,7 +88,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           icon="card"
           label="Manage subscription"
-          detail={isSubscribed ? 'Active. Change or cancel it.' : undefined}
+          detail={isSubscribed ? 'Change or cancel it' : undefined}
           onPress={() => manageSubscription.runTask(() => links.openSubscriptionSettings())}
         />
       </RowGroup>

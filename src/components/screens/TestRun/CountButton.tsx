@@ -50,7 +50,7 @@ export function CountButton({ countingMode }: { countingMode: CountingMode }): R
         },
       ]}
     >
-      <Numeral value={count} size={numeralSize} color="onHero" isTicking />
+      <Numeral value={count} size={numeralSize} color="onHero" />
       <Text variant="button" color="onHero" align="center">
         {CAPTIONS[countingMode]}
       </Text>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { TEST_DURATION_SEC } from '../../../constants/durations';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -13,23 +12,21 @@ import { Text } from '../../ui/Text';
 
 const BAR_HEIGHT = 12;
 const VERTICAL_PADDING = 10;
-const MAX_NUMERAL_SIZE = 124;
+const MAX_NUMERAL_SIZE = 140;
 
-export function RunHeader({ onStop }: { onStop(): void }): ReactElement {
+export function RunHeader({ height, onStop }: { height: number; onStop(): void }): ReactElement {
   const secondsLeft = useAppSelector(selectSecondsLeft);
   const { colors, contentWidth, text } = useTheme();
-  const { top } = useSafeAreaInsets();
-  const headerHeight = useWindowDimensions().height / 3 - top;
-  const numeralHeight = headerHeight - text.label.lineHeight - BAR_HEIGHT - 3 * VERTICAL_PADDING;
+  const numeralHeight = height - text.label.lineHeight - BAR_HEIGHT - 4 * VERTICAL_PADDING;
   const numeralSize = Math.min(
     MAX_NUMERAL_SIZE,
     Math.floor(numeralHeight / 1.2),
-    Math.floor(contentWidth / 3),
+    Math.floor(contentWidth / 2.6),
   );
   const unit = `${pluralizeNoun(secondsLeft, 'second')} left`;
 
   return (
-    <View style={[styles.header, { width: contentWidth, marginTop: top }]}>
+    <View style={[styles.header, { width: contentWidth }]}>
       <View style={styles.topRow}>
         <View accessible role="timer" aria-label={`${secondsLeft} ${unit}`}>
           <Numeral value={secondsLeft} size={numeralSize} isTicking />
@@ -58,10 +55,8 @@ export function RunHeader({ onStop }: { onStop(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    flex: 1,
     alignSelf: 'center',
-    justifyContent: 'space-evenly',
-    paddingBottom: VERTICAL_PADDING,
+    paddingBottom: 2 * VERTICAL_PADDING,
   },
   topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   stopButton: { flexShrink: 1 },

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../../hooks/useTheme';
 import type { CountingMode } from '../../../services/standTest/testRun';
+import { ThemeProvider } from '../../app/ThemeProvider';
 import { CountButton } from './CountButton';
 import { RunHeader } from './RunHeader';
+
+/** The height that the header needs for each unit of text scale. */
+const MIN_HEADER_HEIGHT = 145;
 
 interface RunningViewProps {
   countingMode: CountingMode;
@@ -14,10 +19,14 @@ interface RunningViewProps {
 /** Holds no scroll view, which would take over a sliding tap. */
 export function RunningView({ countingMode, onStop }: RunningViewProps): ReactElement {
   const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const headerHeight = useWindowDimensions().height / 3 - top;
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
-      <View style={{ flex: 1 }}>
-        <RunHeader onStop={onStop} />
+      <View style={{ flex: 1, justifyContent: 'flex-end' }}>
+        <ThemeProvider maxScale={headerHeight / MIN_HEADER_HEIGHT}>
+          <RunHeader height={headerHeight} onStop={onStop} />
+        </ThemeProvider>
       </View>
       <View style={{ flex: 2 }}>
         <CountButton countingMode={countingMode} />

@@ -11,8 +11,8 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
   const { isStacked } = useTheme();
   const figures = [
     { value: prescription.sets, unit: 'sets' },
-    { value: prescription.repsPerSet, unit: 'stands per set' },
-    { value: prescription.restSec, unit: 'seconds of rest' },
+    { value: prescription.repsPerSet, unit: 'stands per\u00A0set' },
+    { value: prescription.restSec, unit: 'seconds of\u00A0rest' },
   ];
   return (
     <Card style={isStacked ? styles.stackedCard : styles.card}>
