@@ -49,7 +49,7 @@ export const persistenceSlice = createSlice({
   },
   selectors: {
     selectLoadStatus: (state) => state.loadStatus,
-    selectCanWrite: (state) => state.loadStatus === 'ready' && !state.isReplacing,
+    selectIsReplacing: (state) => state.isReplacing,
     selectIsSaved: (state) => !state.hasUnsavedChanges,
     selectWriteFailure: (state) => state.writeFailure,
   },
@@ -57,5 +57,5 @@ export const persistenceSlice = createSlice({
 
 export const { loadFailed, writeStarted, writeFinished, replacementStarted, replacementFailed } =
   persistenceSlice.actions;
-export const { selectLoadStatus, selectCanWrite, selectIsSaved, selectWriteFailure } =
+export const { selectLoadStatus, selectIsReplacing, selectIsSaved, selectWriteFailure } =
   persistenceSlice.selectors;

@@ -9,7 +9,7 @@ import {
   loadFailed,
   replacementFailed,
   replacementStarted,
-  selectCanWrite,
+  selectIsReplacing,
   selectLoadStatus,
   writeFinished,
   writeStarted,
@@ -29,9 +29,11 @@ export function loadUserData(): AppThunk<Promise<void>> {
 
 export function saveUserData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { repository }) => {
-    if (!selectCanWrite(getState())) return;
-    const data = selectUserData(getState());
+    if (selectLoadStatus(getState()) !== 'ready') return;
     dispatch(writeStarted());
+    // This write would overwrite the replacement. It is repeated if the replacement fails.
+    if (selectIsReplacing(getState())) return;
+    const data = selectUserData(getState());
     const result = await repository.save(data);
     if (selectUserData(getState()) === data) dispatch(writeFinished(result));
   };
@@ -39,7 +41,9 @@ export function saveUserData(): AppThunk<Promise<void>> {
 
 /** Replaces all or nothing: the state changes only after `data` is in storage. */
 export function replaceUserData(data: UserData): AppThunk<Promise<WriteResult>> {
-  return async (dispatch, _getState, { repository }) => {
+  return async (dispatch, getState, { repository }) => {
+    // If the earlier replacement failed, its rewrite of the current data would undo this one.
+    if (selectIsReplacing(getState())) return 'writeFailed';
     dispatch(replacementStarted());
     const result = await repository.save(data);
     if (result === 'saved') {
