@@ -42,8 +42,10 @@ export const planReducers = {
     Object.assign(baseline, getPlanLink(baselineTestId, data.plans));
   },
 
+  /** Resuming keeps the confirmed sets and restarts the idle timeout. */
   sessionStarted(data: UserData, action: PayloadAction<SessionDraft>): void {
-    data.sessionDraft ??= action.payload;
+    if (data.sessionDraft) data.sessionDraft.lastActiveAt = action.payload.lastActiveAt;
+    else data.sessionDraft = action.payload;
   },
 
   /** Starts the rest, or records the day after the last set. A repeated `setIndex` is ignored. */

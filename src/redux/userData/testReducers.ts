@@ -53,9 +53,11 @@ export const testReducers = {
     test.usedHands = usedHands;
     test.countSource = getCountSource(count, test.sensorCount);
     for (const plan of data.plans) {
-      if (plan.baselineTestId === testId && plan.days.length === 0) {
-        plan.startLevel = calculateStartLevel(test);
-      }
+      if (plan.baselineTestId !== testId || plan.days.length > 0) continue;
+      plan.startLevel = calculateStartLevel(test);
+      // A session that was opened and left holds a copy of the old prescription.
+      const session = data.sessionDraft;
+      if (session?.planId === plan.id && session.repsDone.length === 0) data.sessionDraft = null;
     }
   },
 
