@@ -1,5 +1,11 @@
 import { format } from 'node:util';
 
+// The real provider renders nothing until the native view reports its insets.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
 let consoleErrors = [];
 
 beforeEach(() => {

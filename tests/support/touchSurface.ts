@@ -1,0 +1,55 @@
+import { act } from '@testing-library/react-native';
+
+const BOUNDS = { width: 390, height: 560 };
+const INSIDE = { pageX: 100, pageY: 100 };
+const OUTSIDE = { pageX: 100, pageY: -200 };
+
+/**
+ * Sends raw touches to the host `element`; `userEvent` sends only responder events for one finger.
+ * As in React Native, the responder is granted for the first finger and released after the last,
+ * and a responder event precedes its touch event.
+ */
+export function createTouchSurface(element) {
+  const responder = { measure: (callback) => callback(0, 0, BOUNDS.width, BOUNDS.height, 0, 0) };
+  let touches = [];
+  let isResponder = false;
+
+  async function emit(handlerName, position) {
+    const event = {
+      currentTarget: responder,
+      nativeEvent: { ...position, touches, changedTouches: [position] },
+      persist: () => {},
+    };
+    await act(async () => element.props[handlerName]?.(event));
+  }
+
+  return {
+    async addFinger() {
+      touches = [...touches, INSIDE];
+      if (!isResponder && element.props.onStartShouldSetResponder?.()) {
+        isResponder = true;
+        await emit('onResponderGrant', INSIDE);
+      }
+      await emit('onTouchStart', INSIDE);
+    },
+    async slideFinger(destination) {
+      touches = [...touches.slice(0, -1), destination === 'inside' ? INSIDE : OUTSIDE];
+      await emit('onResponderMove', touches.at(-1));
+    },
+    async liftFinger() {
+      const position = touches.at(-1);
+      touches = touches.slice(0, -1);
+      if (isResponder && touches.length === 0) {
+        isResponder = false;
+        await emit('onResponderRelease', position);
+      }
+      await emit('onTouchEnd', position);
+    },
+  };
+}
+
+export async function tapElement(element) {
+  const surface = createTouchSurface(element);
+  await surface.addFinger();
+  await surface.liftFinger();
+}
