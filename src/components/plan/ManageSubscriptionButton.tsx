@@ -5,7 +5,8 @@ import { TaskButton } from '../ui/TaskButton';
 
 export const MANAGE_SUBSCRIPTION_FAILURE = {
   title: 'The page could not be opened',
-  message: 'Open the App Store or Google Play, press your picture, then choose Subscriptions.',
+  message:
+    'Open the App Store or Google Play and press your picture. Your subscription is listed there.',
 };
 
 export function ManageSubscriptionButton(): ReactElement {

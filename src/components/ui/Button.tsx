@@ -34,7 +34,7 @@ export interface ButtonProps {
 }
 
 function getDisabledAppearance({ fill, border }: Appearance): Appearance {
-  return { content: 'secondaryText', fill: fill && 'divider', border: border && 'divider' };
+  return { content: 'secondaryText', fill: fill && 'disabled', border: border && 'divider' };
 }
 
 export function Button({
