@@ -9,9 +9,9 @@ import type { TestResult } from '../userData/schema';
 import { html, type Markup } from './html';
 
 const WIDTH = 680;
-const HEIGHT = 160;
+const HEIGHT = 150;
 const AXIS_LEFT = 30;
-const BOUNDS = { left: 48, right: WIDTH - 16, top: 20, bottom: HEIGHT - 22 };
+const BOUNDS = { left: 48, right: WIDTH - 16, top: 12, bottom: HEIGHT - 22 };
 
 function renderMarker(kind: MarkerKind, x: number, y: number): Markup {
   const fill = kind === 'stoppedEarly' ? '#fff' : '#000';
@@ -30,11 +30,12 @@ function renderDateLabel(test: TestResult, x: number, anchor: string): Markup {
   return html`<text x="${x}" y="${HEIGHT - 4}" text-anchor="${anchor}">${date}</text>`;
 }
 
+/** Empty with fewer than two tests, because one point shows no trend. */
 export function renderChart(tests: readonly TestResult[]): Markup {
   const { points, gridLines, linePath, markerKinds } = calculateChartGeometry(tests, BOUNDS);
   const [firstPoint] = points;
   const lastPoint = points.at(-1);
-  if (!firstPoint || !lastPoint) return html``;
+  if (!firstPoint || !lastPoint || points.length < 2) return html``;
 
   const grid = [{ count: 0, y: BOUNDS.bottom }, ...gridLines].map(
     ({ count, y }) => html`
@@ -51,11 +52,16 @@ export function renderChart(tests: readonly TestResult[]): Markup {
         ];
 
   return html`
-    <svg class="chart" viewBox="0 0 ${WIDTH} ${HEIGHT}" font-size="13">
-      ${grid}
-      <path d="${linePath}" fill="none" stroke="#000" stroke-width="2" />
-      ${points.map(({ marker, x, y }) => renderMarker(marker, x, y))} ${dateLabels}
-    </svg>
-    <p class="legend">${markerKinds.map(renderLegendEntry)}</p>
+    <section>
+      <div class="heading">
+        <h2>Stands per test</h2>
+        <p class="legend">${markerKinds.map(renderLegendEntry)}</p>
+      </div>
+      <svg class="chart" viewBox="0 0 ${WIDTH} ${HEIGHT}" font-size="12">
+        ${grid}
+        <path d="${linePath}" fill="none" stroke="#000" stroke-width="2" />
+        ${points.map(({ marker, x, y }) => renderMarker(marker, x, y))} ${dateLabels}
+      </svg>
+    </section>
   `;
 }

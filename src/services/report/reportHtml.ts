@@ -14,9 +14,10 @@ import {
 } from './reportSections';
 import { REPORT_STYLES } from './reportStyles';
 
-function describeProfile({ birthYear, sex }: Profile): string {
+function describeReport({ birthYear, sex }: Profile, wallTimeMs: number): string {
   const sexText = { female: 'Female', male: 'Male', unspecified: null }[sex ?? 'unspecified'];
-  return [sexText, birthYear && `Born ${birthYear}`].filter(Boolean).join(' · ');
+  const dateText = `Report made ${formatDate(new Date(wallTimeMs), 'shortWithYear')}`;
+  return [sexText, birthYear && `Born ${birthYear}`, dateText].filter(Boolean).join(' · ');
 }
 
 /** A self-contained page for a clinician. `data.tests` must not be empty. */
@@ -50,19 +51,19 @@ export function createReportHtml(data: UserData, wallTimeMs: number): string {
             <p><b>Self-administered</b> with the Upstanding app</p>
           </div>
           <div class="right">
-            <p>${describeProfile(data.settings)}</p>
-            <p>Report made ${formatDate(new Date(wallTimeMs), 'shortWithYear')}</p>
+            <p>Name <span class="blank"></span></p>
+            <p>${describeReport(data.settings, wallTimeMs)}</p>
           </div>
         </header>
         <div class="columns">${renderLatestResult(latestTest)}${renderComparison(data)}</div>
         <section>${renderPlanSummary(data.plans)}</section>
+        ${renderChart(recentTests)}
         <section>
-          <h2>Stands per test</h2>
-          ${renderChart(recentTests)}
-        </section>
-        <section>
-          <h2>Most recent tests</h2>
-          ${renderTestTable(recentTests)}${omittedNote}
+          <div class="heading">
+            <h2>Most recent tests</h2>
+            ${omittedNote}
+          </div>
+          ${renderTestTable(recentTests)}
         </section>
         <footer>
           <p>

@@ -20,7 +20,7 @@ const EXCEEDS_VARIATION = `More than day-to-day variation (${MIN_DETECTABLE_CHAN
 const VERDICT_NOTES: Record<Comparison['verdict'], string> = {
   higher: EXCEEDS_VARIATION,
   lower: EXCEEDS_VARIATION,
-  similar: 'Within day-to-day variation (1 or 2 stands).',
+  similar: `Within day-to-day variation (fewer than ${MIN_DETECTABLE_CHANGE} stands).`,
   baselineStoppedEarly: 'The first test stopped early.',
   handUseDiffers: 'Hands were used in only one of the tests.',
 };
@@ -29,8 +29,15 @@ function formatTestDate(test: TestResult): string {
   return formatDate(test.takenAt, 'shortWithYear');
 }
 
-function describeConditions(test: TestResult): string {
-  return listTestConditions(test).join('; ') || 'Full test, no hands';
+/** Bold when the test departed from the protocol, since its count is then not comparable. */
+function renderConditions(test: TestResult): Markup {
+  const conditions = listTestConditions(test);
+  if (!test.completedFullTime || test.usedHands) return html`<b>${conditions.join(' · ')}</b>`;
+  return html`${['Full test, no hands', ...conditions].join(' · ')}`;
+}
+
+function findLastRetestedPlan(plans: readonly Plan[]): Plan | undefined {
+  return plans.findLast(({ retestId }) => retestId !== null);
 }
 
 export function renderLatestResult(test: TestResult): Markup {
@@ -39,7 +46,7 @@ export function renderLatestResult(test: TestResult): Markup {
     <section class="box">
       <h2>Latest result</h2>
       <p><span class="numeral">${test.count}</span> <b>${describeCountUnit(test)}</b></p>
-      <p>${formatTestDate(test)}. ${describeConditions(test)}.</p>
+      <p>${formatTestDate(test)} · ${renderConditions(test)}</p>
       ${
         reference &&
         html`
@@ -63,15 +70,16 @@ function renderComparedTest(label: string, test: TestResult): Markup {
   `;
 }
 
-/** Compares the tests of the newest plan that has a retest. */
+/** Shows the newest plan that has a retest, or else the first test of the newest plan. */
 export function renderComparison({ tests, plans }: UserData): Markup {
-  const plan = plans.findLast(({ retestId }) => retestId !== null);
+  const plan = findLastRetestedPlan(plans) ?? plans.at(-1);
   const baseline = tests.findLast(({ id }) => id === plan?.baselineTestId);
   const retest = tests.findLast(({ id }) => id === plan?.retestId);
   if (!baseline || !retest) {
     return html`<section class="box">
       <h2>First test and retest</h2>
-      <p>No retest yet. It is taken on day 30 of a plan.</p>
+      ${baseline ? renderComparedTest('first test', baseline) : null}
+      <p>No retest on record. It is taken on day 30 of a plan.</p>
     </section>`;
   }
   const comparison = compareTests(baseline, retest);
@@ -88,16 +96,31 @@ export function renderComparison({ tests, plans }: UserData): Markup {
   `;
 }
 
+function formatStartDate(plan: Plan): string {
+  return formatDate(parseLocalDate(plan.startedAt), 'shortWithYear');
+}
+
+/** The newest plan, and also the plan behind the comparison when that is an earlier one. */
 export function renderPlanSummary(plans: readonly Plan[]): Markup {
   const plan = plans.at(-1);
   if (!plan) return html`<p><b>30-day plan:</b> not started.</p>`;
-  const startDate = formatDate(parseLocalDate(plan.startedAt), 'shortWithYear');
   const earlierPlanNote =
     plans.length > 1 ? ` ${formatQuantity(plans.length - 1, 'earlier plan')}.` : '';
-  return html`<p>
-    <b>30-day plan: ${describeProgress(plan.days)}.</b> Started ${startDate}.
-    ${PLAN_STATUS_LABELS[plan.status]}.${earlierPlanNote}
-  </p>`;
+  const retestedPlan = findLastRetestedPlan(plans);
+  const retestedPlanSummary =
+    retestedPlan && retestedPlan !== plan
+      ? html`<p>
+          Plan before the retest: ${describeProgress(retestedPlan.days)}. Started
+          ${formatStartDate(retestedPlan)}.
+        </p>`
+      : null;
+  return html`
+    <p>
+      <b>30-day plan: ${describeProgress(plan.days)}.</b> Started ${formatStartDate(plan)}.
+      ${PLAN_STATUS_LABELS[plan.status]}.${earlierPlanNote}
+    </p>
+    ${retestedPlanSummary}
+  `;
 }
 
 export function renderTestTable(tests: readonly TestResult[]): Markup {
@@ -107,7 +130,7 @@ export function renderTestTable(tests: readonly TestResult[]): Markup {
         <td>${formatTestDate(test)}</td>
         <td class="number"><b>${test.count}</b></td>
         <td class="number">${test.elapsedSec} s</td>
-        <td>${describeConditions(test)}</td>
+        <td>${renderConditions(test)}</td>
         <td>${TEST_KIND_LABELS[test.kind]}</td>
       </tr>
     `,
@@ -115,7 +138,7 @@ export function renderTestTable(tests: readonly TestResult[]): Markup {
   return html`
     <table>
       <tr>
-        <th>Date</th>
+        <th class="date">Date</th>
         <th class="number">Stands</th>
         <th class="number">Time</th>
         <th>How it was done</th>
