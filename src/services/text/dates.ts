@@ -4,6 +4,7 @@ const FORMAT_OPTIONS = {
   short: { day: 'numeric', month: 'short' },
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
+  utcTime: { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof FORMAT_OPTIONS;
@@ -27,6 +28,7 @@ export function formatRecentDate(
   return formatDate(date, isCurrentYear ? style : `${style}WithYear`);
 }
 
+/** Works in UTC, because `Date` and a cached formatter can disagree about the time zone. */
 export function formatTimeOfDay(hour: number, minute: number): string {
-  return formatDate(new Date(2000, 0, 1, hour, minute), 'time');
+  return formatDate(new Date(Date.UTC(2000, 0, 1, hour, minute)), 'utcTime');
 }
