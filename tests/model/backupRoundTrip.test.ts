@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { replaceUserData } from '../../src/redux/persistence/persistenceThunks';
 import { pickBackup, shareBackup } from '../../src/redux/sharing/sharingThunks';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { selectWriteFailure } from '../../src/redux/persistence/persistenceSlice';
 import { selectPlanStep } from '../../src/redux/plan/planSelectors';
