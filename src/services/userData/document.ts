@@ -7,12 +7,16 @@ const FORMAT_VERSION = 1;
 
 const headerSchema = z.object({ app: z.literal(APP_MARKER), formatVersion: z.int() });
 
-const documentSchema = z.object({
-  app: z.literal(APP_MARKER),
-  formatVersion: z.literal(FORMAT_VERSION),
-  savedAt: z.iso.datetime(),
-  data: userDataSchema,
-});
+// Every launch validates all records, which a compiled schema does several times faster. Zod falls
+// back to its ordinary parser where the engine cannot compile code at run time.
+const documentSchema = z.compile(
+  z.object({
+    app: z.literal(APP_MARKER),
+    formatVersion: z.literal(FORMAT_VERSION),
+    savedAt: z.iso.datetime(),
+    data: userDataSchema,
+  }),
+);
 
 /** The format of both the stored data and a backup file. */
 export type UserDataDocument = z.infer<typeof documentSchema>;
