@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 
 import { useServices } from './useServices';
 
@@ -7,8 +8,8 @@ const TOUCH_TO_PRESS_MS = 300;
 
 interface TapHandlers {
   onTouchStart(): void;
-  onTouchEnd(): void;
-  onTouchCancel(): void;
+  onTouchEnd(event: GestureResponderEvent): void;
+  onTouchCancel(event: GestureResponderEvent): void;
   onPress(): void;
 }
 
@@ -22,8 +23,9 @@ export function useTapHandlers(onTap: () => void): TapHandlers {
   const { clock } = useServices();
   const touchEndMsRef = useRef(-Infinity);
 
-  function recordTouchEnd(): void {
-    touchEndMsRef.current = clock.getMonotonicTimeMs();
+  function recordTouchEnd({ nativeEvent }: GestureResponderEvent): void {
+    // The press fires when the last finger lifts, however long it has rested.
+    if (nativeEvent.touches.length === 0) touchEndMsRef.current = clock.getMonotonicTimeMs();
   }
 
   return {
