@@ -1,7 +1,12 @@
 import type { Entitlement } from '../../services/billing/types';
+import { loadEntitlementCache } from '../../services/persistence/entitlementStorage';
 import { refreshTime } from '../time/timeThunks';
 import type { AppThunk } from '../types';
-import { entitlementReceived, selectEntitlementCache } from './subscriptionSlice';
+import {
+  entitlementCacheLoaded,
+  entitlementReceived,
+  selectEntitlementCache,
+} from './subscriptionSlice';
 
 export function recordEntitlement({ active, productId }: Entitlement): AppThunk {
   return (dispatch) => {
@@ -12,7 +17,11 @@ export function recordEntitlement({ active, productId }: Entitlement): AppThunk 
 
 /** Asks the store for the entitlement. An error leaves the cache as it is. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, getState, { billing, storage }) => {
+    // The read at launch may have failed, or may not have finished yet.
+    if (!selectEntitlementCache(getState())) {
+      dispatch(entitlementCacheLoaded(await loadEntitlementCache(storage)));
+    }
     const cacheAtRequest = selectEntitlementCache(getState());
     try {
       const entitlement = await billing.getEntitlement();
