@@ -21,6 +21,8 @@ interface PaywallState {
   products: Product[];
   /** The call whose spinner is shown. Cancel clears it, and the call itself continues. */
   awaitedOperation: StoreOperation | null;
+  /** Identifies the latest request for prices. */
+  loadRequestId: number;
   isPurchaseInFlight: boolean;
   outcome: StoreOutcome | null;
 }
@@ -28,6 +30,7 @@ interface PaywallState {
 const initialState: PaywallState = {
   products: [],
   awaitedOperation: null,
+  loadRequestId: 0,
   isPurchaseInFlight: false,
   outcome: null,
 };
@@ -43,7 +46,10 @@ export const paywallSlice = createSlice({
     operationStarted(state, { payload: operation }: PayloadAction<StoreOperation>) {
       state.awaitedOperation = operation;
       state.outcome = null;
-      if (operation === 'loading') state.products = [];
+      if (operation === 'loading') {
+        state.products = [];
+        state.loadRequestId += 1;
+      }
       if (operation === 'buying') state.isPurchaseInFlight = true;
     },
     productsLoaded(state, action: PayloadAction<Product[]>) {

@@ -12,12 +12,15 @@ import {
 
 /** Prices appear only after the entitlement check, so that a subscriber is never offered Buy. */
 export function loadPaywall(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
     dispatch(operationStarted('loading'));
+    const { loadRequestId } = selectPaywall(getState());
     try {
       const [products] = await Promise.all([billing.getProducts(), dispatch(refreshEntitlement())]);
       dispatch(productsLoaded(products));
     } catch (error) {
+      // The failure of a superseded request must not end the wait for the current one.
+      if (selectPaywall(getState()).loadRequestId !== loadRequestId) return;
       dispatch(
         productsFailed({ isStoreUnavailable: getBillingErrorCode(error) === 'unavailable' }),
       );
