@@ -15,6 +15,7 @@ import {
   testStarted,
 } from '../testRun/testRunSlice';
 import type { RootState, StartListening } from '../types';
+import { selectSettings } from '../userData/userDataSelectors';
 import { playCue, stopSpeech } from './cueThunks';
 
 const isCountAction = isAnyOf(countTapped, standDetected);
@@ -26,7 +27,9 @@ function selectCountdownNumber(state: RootState): number | null {
 export function addTestCueListeners(startListening: StartListening): void {
   startListening({
     actionCreator: testStarted,
-    effect: (action, { dispatch }) => {
+    effect: (action, { dispatch, getState }) => {
+      // With the voice off, no cue would interrupt the spoken instructions.
+      if (!selectSettings(getState()).voiceOn) dispatch(stopSpeech());
       if (action.payload.countingMode === 'sensor')
         dispatch(playCue({ speech: SPOKEN_TEXT.leadIn }));
     },
