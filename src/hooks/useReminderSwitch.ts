@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { enableReminder } from '../redux/reminder/reminderThunks';
 import { selectSettings } from '../redux/userData/userDataSelectors';
@@ -23,14 +24,16 @@ export function useReminderSwitch(): ReminderSwitch {
   const [hasPermission, setHasPermission] = useState(true);
   const [wasDenied, setWasDenied] = useState(false);
 
-  // The user can change the permission in the system settings while this screen is open.
-  useEffect(() => {
-    function readPermission(): void {
-      notifications.hasPermission().then(setHasPermission, () => setHasPermission(false));
-    }
-    readPermission();
-    return lifecycle.subscribe(readPermission);
-  }, [lifecycle, notifications]);
+  // The permission can change on a screen above this one, and in the system settings.
+  useFocusEffect(
+    useCallback(() => {
+      function readPermission(): void {
+        notifications.hasPermission().then(setHasPermission, () => setHasPermission(false));
+      }
+      readPermission();
+      return lifecycle.subscribe(readPermission);
+    }, [lifecycle, notifications]),
+  );
 
   return {
     isOn: reminderOn && hasPermission,
