@@ -3,18 +3,20 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { SENSOR_WATCHDOG_INTERVAL_MS } from '../../constants/durations';
 import { createStandDetector } from '../../services/motion/standDetector';
 import type { StandDetector } from '../../services/motion/types';
+import { isCounting } from '../../services/standTest/testRun';
 import type { StartListening } from '../types';
 import {
   finalStandDetected,
   phaseEntered,
   runClosed,
   selectCountingMode,
+  selectTestRun,
   sensorLost,
   standDetected,
   testFinished,
   testStarted,
 } from './testRunSlice';
-import { deadlineReached } from './testRunThunks';
+import { advanceTestRun, deadlineReached } from './testRunThunks';
 
 /** Counted in intervals, not in elapsed time, so that a stalled JS thread is not a lost sensor. */
 const MAX_EMPTY_INTERVAL_COUNT = 3;
@@ -35,9 +37,11 @@ export function addSensorListeners(startListening: StartListening): void {
       let emptyIntervalCount = 0;
       const unsubscribe = extra.motion.subscribe((sample) => {
         emptyIntervalCount = 0;
-        if (detector.addSample(sample)) {
-          dispatch(standDetected({ nowMs: extra.clock.getMonotonicTimeMs() }));
-        }
+        const nowMs = extra.clock.getMonotonicTimeMs();
+        const run = selectTestRun(getState());
+        // When the timer is late, the last stand must still be judged by the pose at the deadline.
+        if (run?.phase === 'running' && !isCounting(run, nowMs)) dispatch(advanceTestRun());
+        else if (detector.addSample(sample)) dispatch(standDetected({ nowMs }));
       });
 
       try {
