@@ -55,7 +55,7 @@ export async function restartApp(device, nowMs = Date.now()) {
   await launchApp(device);
 }
 
-/** Erases the app's storage and its store receipts. `data` stands for a restored backup. */
+/** Erases the app's storage and its store receipts. `data` is then stored, as by a restore. */
 export async function reinstallApp(device, data = null) {
   await killApp(device);
   device.storage.values.clear();
