@@ -18,14 +18,25 @@ async function startPlanFromNewTest(simulation, { count }) {
   actions.startPlan(simulation, { index: 0 });
 }
 
+/** `variation` picks among the ways in which day 30 can go. */
+async function tryRetest(simulation, { variation, count }) {
+  if (variation === 'postponed') return;
+  if (variation === 'afterExpiry') {
+    actions.expireSubscription(simulation);
+    await simulation.finishStep();
+  }
+  const ending = variation === 'stoppedEarly' ? 'stopEarly' : 'deadline';
+  await takeAndSaveTest(simulation, { count, ending, isRetest: true });
+}
+
 /** Opens the app on up to `dayCount` consecutive dates, and tries to do each day. */
-async function followPlan(simulation, { dayCount, shortfall, count }) {
+async function followPlan(simulation, { dayCount, shortfall, retest }) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
     actions.changeClock(simulation, { minutes: MINUTES_PER_DAY, isAppOpen: false });
     await simulation.finishStep();
     const stepKind = model.getStepKind(simulation.modelData, simulation.now);
     if (model.getActivePlan(simulation.modelData)?.days.length === 29) {
-      return takeAndSaveTest(simulation, { count, ending: 'deadline', isRetest: true });
+      return tryRetest(simulation, retest);
     }
     actions.startSession(simulation);
     while (simulation.state.userData.sessionDraft) actions.confirmSet(simulation, { shortfall });
@@ -34,7 +45,22 @@ async function followPlan(simulation, { dayCount, shortfall, count }) {
   }
 }
 
-const COMMANDS = { ...actions, takeAndSaveTest, startPlanFromNewTest, followPlan };
+/** Writes fail during one action. They then work again, and the app returns to the foreground. */
+async function actDuringWriteFailure(simulation, { actionName, writeOutcome, index }) {
+  actions.changeStorage(simulation, { writeOutcome, isSlow: false });
+  await COMMANDS[actionName](simulation, { index });
+  await simulation.finishStep();
+  actions.changeStorage(simulation, { writeOutcome: 'succeeds', isSlow: false });
+  actions.changeClock(simulation, { isAppOpen: false });
+}
+
+const COMMANDS = {
+  ...actions,
+  takeAndSaveTest,
+  startPlanFromNewTest,
+  followPlan,
+  actDuringWriteFailure,
+};
 
 const createCommand = (name, parameters = {}) =>
   fc.record({ name: fc.constant(name), parameters: fc.record(parameters) });
@@ -49,6 +75,17 @@ const testParameters = {
   ending: fc.constantFrom('deadline', 'deadline', 'stopEarly', 'background'),
   isRetest: fc.boolean(),
 };
+const retest = fc.record({
+  variation: fc.constantFrom(
+    'normal',
+    'normal',
+    'normal',
+    'postponed',
+    'afterExpiry',
+    'stoppedEarly',
+  ),
+  count,
+});
 const minutes = fc.oneof(
   fc.constantFrom(10, 29, 30, -10, 7 * MINUTES_PER_DAY, 7 * MINUTES_PER_DAY + 1),
   fc.integer({ min: -3 * MINUTES_PER_DAY, max: 10 * MINUTES_PER_DAY }),
@@ -87,7 +124,7 @@ const WEIGHTED_COMMANDS = [
   [6, createCommand('startSession')],
   [6, createCommand('confirmSet', { shortfall })],
   [2, createCommand('finishSession')],
-  [8, createCommand('followPlan', { dayCount: fc.constantFrom(1, 3, 29, 30), shortfall, count })],
+  [10, createCommand('followPlan', { dayCount: fc.constantFrom(1, 3, 30, 30), shortfall, retest })],
   [7, createCommand('changeClock', { minutes, isAppOpen })],
   [
     3,
@@ -120,6 +157,14 @@ const WEIGHTED_COMMANDS = [
       isSlow: fc.boolean(),
     }),
   ],
+  [
+    2,
+    createCommand('actDuringWriteFailure', {
+      actionName: fc.constantFrom('restoreBackup', 'deleteData', 'saveResult', 'finishSession'),
+      writeOutcome: fc.constantFrom('fails', 'failsInMemory'),
+      index,
+    }),
+  ],
   [4, createCommand('finishNextWrite')],
   [4, createCommand('killProcess', { appliesFirstWrite: fc.boolean() })],
 ];
@@ -128,14 +173,15 @@ const command = fc.oneof(
   ...WEIGHTED_COMMANDS.map(([weight, arbitrary]) => ({ weight, arbitrary })),
 );
 
-/** Most sequences open with a plan, because most commands do nothing without one. */
+/** Most sequences open with a plan and many with a purchase, so that they get past day 3. */
 export const commandSequence = fc.noBias(
   fc
     .tuple(
       fc.option(createCommand('startPlanFromNewTest', { count })),
+      fc.option(createCommand('purchase', { outcome: fc.constant('purchased') }), { freq: 2 }),
       fc.array(command, { maxLength: 80, size: 'max' }),
     )
-    .map(([firstCommand, commands]) => (firstCommand ? [firstCommand, ...commands] : commands)),
+    .map((parts) => parts.flat().filter(Boolean)),
 );
 
 /** Runs `commands` on a fresh install, and calls `onStep` with the simulation after every step. */
