@@ -18,8 +18,8 @@ export const SPOKEN_TEXT = {
   voiceOn: 'Voice is on.',
 };
 
-export function createStopCue({ sensorCount }: ResultDraft): string {
-  if (sensorCount === null) return 'Stop. Sit down.';
+export function createStopCue({ sensorCount, wasSensorInterrupted }: ResultDraft): string {
+  if (sensorCount === null || wasSensorInterrupted) return 'Stop. Sit down.';
   return `Stop. Sit down. The phone counted ${formatQuantity(sensorCount, 'stand')}.`;
 }
 

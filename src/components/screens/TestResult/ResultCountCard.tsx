@@ -8,8 +8,12 @@ import { Card } from '../../ui/Card';
 import { CountStepper } from '../../ui/CountStepper';
 import { Text } from '../../ui/Text';
 
-function getCorrectionHint({ sensorCount, recordedCount }: ResultDraft): string {
-  if (sensorCount !== null)
+function getCorrectionHint({
+  sensorCount,
+  recordedCount,
+  wasSensorInterrupted,
+}: ResultDraft): string {
+  if (sensorCount !== null && !wasSensorInterrupted)
     return `The phone counted ${sensorCount}. Please check it, and use − and + if it is wrong.`;
   if (recordedCount === 0) return 'Press + to enter your number. Hold it to go faster.';
   return 'Miscounted? Use − and +.';
