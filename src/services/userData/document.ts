@@ -5,7 +5,7 @@ import { userDataSchema, type UserData } from './schema';
 const APP_MARKER = 'upstanding';
 const FORMAT_VERSION = 1;
 
-const headerSchema = z.object({ app: z.literal(APP_MARKER), formatVersion: z.int() });
+const headerSchema = z.object({ app: z.literal(APP_MARKER), formatVersion: z.catch(z.int(), 0) });
 
 // Every launch validates all records, which a compiled schema does several times faster. Zod falls
 // back to its ordinary parser where the engine cannot compile code at run time.
