@@ -29,10 +29,11 @@ async function tryRetest(simulation, { variation, count }) {
   await takeAndSaveTest(simulation, { count, ending, isRetest: true });
 }
 
-/** Opens the app on up to `dayCount` consecutive dates, and tries to do each day. */
+/** Opens the app on up to `dayCount` consecutive dates from today, and tries to do each day. */
 async function followPlan(simulation, { dayCount, shortfall, retest }) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    actions.changeClock(simulation, { minutes: MINUTES_PER_DAY, isAppOpen: false });
+    const minutes = dayIndex === 0 ? 0 : MINUTES_PER_DAY;
+    actions.changeClock(simulation, { minutes, isAppOpen: false });
     await simulation.finishStep();
     const stepKind = model.getStepKind(simulation.modelData, simulation.now);
     if (model.getActivePlan(simulation.modelData)?.days.length === 29) {
@@ -124,7 +125,7 @@ const WEIGHTED_COMMANDS = [
   [6, createCommand('startSession')],
   [6, createCommand('confirmSet', { shortfall })],
   [2, createCommand('finishSession')],
-  [10, createCommand('followPlan', { dayCount: fc.constantFrom(1, 3, 30, 30), shortfall, retest })],
+  [10, createCommand('followPlan', { dayCount: fc.constantFrom(1, 4, 31, 31), shortfall, retest })],
   [7, createCommand('changeClock', { minutes, isAppOpen })],
   [
     3,
