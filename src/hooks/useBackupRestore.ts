@@ -6,7 +6,7 @@ import type { BackupProblem } from '../services/backup/backupFile';
 import type { UserDataDocument } from '../services/userData/document';
 import { useAppDispatch } from './useAppStore';
 
-export type RestoreState =
+type RestoreState =
   | { status: 'idle' | 'reading' | 'writing' | 'restored' }
   | { status: 'confirming'; document: UserDataDocument }
   | { status: 'refused'; problem: BackupProblem };

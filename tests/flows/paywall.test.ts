@@ -197,12 +197,13 @@ describe('buying', () => {
 
   test('a "none" that was requested before the purchase does not undo it', async () => {
     const device = await openPaywall();
-    const answerLate = () =>
+    const getDelayedEntitlement = () =>
       new Promise((resolve) => setTimeout(resolve, 5000, { active: false, productId: null }));
-    jest.spyOn(device.billing, 'getEntitlement').mockImplementationOnce(answerLate);
+    jest.spyOn(device.billing, 'getEntitlement').mockImplementationOnce(getDelayedEntitlement);
     await suspendAppUntil(device, Date.now());
 
     await press(BUY_MONTHLY);
+    device.billing.setConnection('unreachable');
     await advanceTime(5000);
 
     expect(getHeading('Day 4')).toBeOnTheScreen();

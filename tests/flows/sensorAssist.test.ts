@@ -297,5 +297,17 @@ describe('when samples stop', () => {
 
     expect(getSummary('5 stands')).toBeOnTheScreen();
     expect(screen.getByText('The phone could not count the whole test')).toBeOnTheScreen();
+    expect(screen.queryByText(/The phone counted 1/)).toBeNull();
+  });
+
+  test('in mid-test, the end cue does not announce the partial count as the result', async () => {
+    const device = await renderWithMotion(LOST_AFTER_ONE_STAND);
+    await startSensorTest();
+    await advanceTime(7000);
+
+    await tapCountButton(4);
+    await advanceTime(TEST_MS);
+
+    expect(listSpokenTexts(device).at(-1)).toBe('Stop. Sit down.');
   });
 });
