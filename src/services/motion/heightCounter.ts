@@ -1,8 +1,14 @@
 import {
+  BRISK_VELOCITY_DROP_M_PER_S,
+  DESCENT_VELOCITY_DROP_M_PER_S,
+  HALFWAY_RISE_FRACTION,
   MAX_RISE_M,
+  MAX_THIGH_RISE_M,
+  MAX_TRUNK_LEAN_DEG,
   MIN_DESCENT_M,
   MIN_RISE_FRACTION,
   MIN_RISE_M,
+  MIN_STRAIGHTENED_RISE_M,
   MOVING_JERK_G_PER_S,
   PAUSE_DURATION_S,
   PAUSE_VELOCITY_M_PER_S,
@@ -32,6 +38,10 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
   let isStanding = false;
   let usualRiseM: number | null = null;
   let pauseS = 0;
+  /** Velocity at the moment that the last stand was counted. */
+  let standVelocityMPerS = 0;
+  /** Highest velocity reached by accelerating since the last stand or pause. */
+  let upswingVelocityMPerS = 0;
   // The current movement, measured from its lowest point when seated and its highest when standing.
   let heightM = 0;
   let velocityMPerS = 0;
@@ -45,27 +55,53 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
     peakTiltDeg = 0;
   }
 
+  function hasStraightened(tiltDeg: number): boolean {
+    const isThighLike = peakTiltDeg > MAX_TRUNK_LEAN_DEG && heightM < MAX_THIGH_RISE_M;
+    return !isThighLike && tiltDeg < peakTiltDeg - TRUNK_STRAIGHTENING_DEG;
+  }
+
+  function isAtTopOfRise(tiltDeg: number): boolean {
+    const minRiseM = hasStraightened(tiltDeg) ? MIN_STRAIGHTENED_RISE_M : MIN_RISE_M;
+    const isHighEnough = heightM > Math.max(minRiseM, MIN_RISE_FRACTION * (usualRiseM ?? 0));
+    return isHighEnough && velocityMPerS < PEAK_VELOCITY_FRACTION * peakVelocityMPerS;
+  }
+
+  /**
+   * Detects a stand that drift hides from `isAtTopOfRise` during continuous movement. Not used for
+   * the first stand: there is little drift yet, and dropping back onto the seat looks similar.
+   */
+  function hasReversedBriskly(): boolean {
+    return (
+      count > 0 &&
+      upswingVelocityMPerS > BRISK_VELOCITY_DROP_M_PER_S / 2 &&
+      upswingVelocityMPerS - velocityMPerS > BRISK_VELOCITY_DROP_M_PER_S
+    );
+  }
+
   function countStand(tiltDeg: number): void {
     count += 1;
-    const hasStraightened = tiltDeg < peakTiltDeg - TRUNK_STRAIGHTENING_DEG;
-    if (hasStraightened || tiltDeg < UPRIGHT_TILT_DEG / 2) trunkStandCount += 1;
-    const riseM = Math.min(heightM, MAX_RISE_M);
+    if (hasStraightened(tiltDeg) || tiltDeg < UPRIGHT_TILT_DEG / 2) trunkStandCount += 1;
+    const riseM = Math.min(Math.max(heightM, MIN_RISE_M), MAX_RISE_M);
     usualRiseM = ((usualRiseM ?? riseM) + riseM) / 2;
     isStanding = true;
+    standVelocityMPerS = velocityMPerS;
+    upswingVelocityMPerS = 0;
     startMovement();
   }
 
-  function trackRise(tiltDeg: number): void {
+  function trackRise(tiltDeg: number, isAccelerating: boolean): void {
     if (heightM < 0) startMovement();
+    if (isAccelerating) upswingVelocityMPerS = Math.max(upswingVelocityMPerS, velocityMPerS);
     peakVelocityMPerS = Math.max(peakVelocityMPerS, velocityMPerS);
     peakTiltDeg = Math.max(peakTiltDeg, tiltDeg);
-    const isHighEnough = heightM > Math.max(MIN_RISE_M, MIN_RISE_FRACTION * (usualRiseM ?? 0));
-    const hasPeaked = velocityMPerS < PEAK_VELOCITY_FRACTION * peakVelocityMPerS;
-    if (isHighEnough && hasPeaked) countStand(tiltDeg);
+    if (isAtTopOfRise(tiltDeg) || hasReversedBriskly()) countStand(tiltDeg);
   }
 
   function trackDescent(): void {
-    if (heightM < -MIN_DESCENT_M) isStanding = false;
+    const velocityDropMPerS = standVelocityMPerS - velocityMPerS;
+    if (heightM < -MIN_DESCENT_M || velocityDropMPerS > DESCENT_VELOCITY_DROP_M_PER_S) {
+      isStanding = false;
+    }
     if (heightM > 0 || !isStanding) startMovement();
   }
 
@@ -75,21 +111,23 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
     pauseS = isPausing ? pauseS + frame.stepS : 0;
     if (pauseS > PAUSE_DURATION_S) {
       pauseS = 0;
+      upswingVelocityMPerS = 0;
       startMovement();
     }
   }
 
   return {
     addFrame(frame, tiltDeg) {
+      const previousVelocityMPerS = velocityMPerS;
       ({ heightM, velocityMPerS } = estimator.addFrame(frame, tiltDeg));
       if (isStanding) trackDescent();
-      else trackRise(tiltDeg);
+      else trackRise(tiltDeg, velocityMPerS > previousVelocityMPerS);
       trackPause(frame);
     },
     getCount: () => count,
     getTrunkStandCount: () => trunkStandCount,
     isPastHalfway() {
-      const halfwayM = usualRiseM === null ? MIN_RISE_M : usualRiseM / 2;
+      const halfwayM = usualRiseM === null ? MIN_RISE_M : HALFWAY_RISE_FRACTION * usualRiseM;
       const currentHeightM = heightM + velocityMPerS * SMOOTHING_TIME_CONSTANT_S;
       return !isStanding && velocityMPerS > 0 && currentHeightM > halfwayM;
     },
