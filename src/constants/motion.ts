@@ -11,8 +11,8 @@ export const SMOOTHING_TIME_CONSTANT_S = 0.08;
 
 // Seated reference
 
-/** The phone is at rest while gravity stays within this angle of its recent mean. */
-export const REST_TOLERANCE_DEG = 10;
+/** The phone is at rest while gravity stays this close to its recent mean: about 6° of tilt. */
+export const REST_TOLERANCE_G = 0.1;
 /** Shortest rest that is taken for sitting and not for a pause in handling. */
 export const MIN_REST_DURATION_S = 0.5;
 /** Averaging time of the seated direction and of the resting magnitude. */
@@ -21,6 +21,10 @@ export const REST_AVERAGING_TIME_S = 1;
 export const MAX_REST_AGE_S = 1;
 /** Longest wait for a rest when the phone is still being handled at "Go". */
 export const HANDLING_TIMEOUT_S = 3;
+/** A rest this soon after "Go" may be the phone arriving late in its placement. */
+export const LATE_PLACEMENT_WINDOW_S = 8;
+/** Smallest change of direction between the hand and a late placement. */
+export const LATE_PLACEMENT_ANGLE_DEG = 30;
 /** Averaging time of the seated reference when no sample precedes "Go". */
 export const COLD_START_DURATION_S = 0.2;
 

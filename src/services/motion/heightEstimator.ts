@@ -34,7 +34,7 @@ function createCovariance(seatedPose: RestPose): Covariance {
   return {
     height: createState({}),
     velocity: createState({}),
-    bias: createState({ bias: biasErrorG ** 2 }),
+    bias: createState({ bias: biasErrorG ** 2 + seatedPose.magnitudeResidualG ** 2 }),
     tiltError: createState({ tiltError: TILT_ERROR_G_PER_RAD ** 2 }),
     jerkError: createState({ jerkError: JERK_ERROR_G_PER_SQUARED_JERK ** 2 }),
   };

@@ -2,15 +2,17 @@ import {
   MAX_REST_AGE_S,
   MIN_REST_DURATION_S,
   REST_AVERAGING_TIME_S,
-  REST_TOLERANCE_DEG,
+  REST_TOLERANCE_G,
 } from '../../constants/motion';
 import type { MotionFrame } from './motionFilter';
-import { getAngleDeg, interpolateVector, type Vector } from './vector';
+import { getDistance, interpolateVector, type Vector } from './vector';
 
 /** Mean reading over a period in which the phone kept its direction. */
 export interface RestPose {
   gravity: Vector;
   magnitudeG: number;
+  /** Difference between the latest magnitude and the mean. Large while the phone still settles. */
+  magnitudeResidualG: number;
   /** Averaging time, at most REST_AVERAGING_TIME_S. */
   durationS: number;
 }
@@ -24,14 +26,20 @@ interface RestTracker {
 }
 
 function extendPose(pose: RestPose | null, frame: MotionFrame): RestPose {
-  if (pose === null || getAngleDeg(pose.gravity, frame.gravity) > REST_TOLERANCE_DEG) {
-    return { gravity: frame.gravity, magnitudeG: frame.magnitudeG, durationS: frame.stepS };
+  if (pose === null || getDistance(pose.gravity, frame.gravity) > REST_TOLERANCE_G) {
+    return {
+      gravity: frame.gravity,
+      magnitudeG: frame.magnitudeG,
+      magnitudeResidualG: 0,
+      durationS: frame.stepS,
+    };
   }
   const durationS = Math.min(pose.durationS + frame.stepS, REST_AVERAGING_TIME_S);
   const weight = frame.stepS / durationS;
   return {
     gravity: interpolateVector(pose.gravity, frame.gravity, weight),
     magnitudeG: pose.magnitudeG + (frame.magnitudeG - pose.magnitudeG) * weight,
+    magnitudeResidualG: frame.magnitudeG - pose.magnitudeG,
     durationS,
   };
 }

@@ -1,7 +1,8 @@
 import { COLD_START_DURATION_S, HANDLING_TIMEOUT_S } from '../../constants/motion';
 import { createMotionFilter, type MotionFrame } from './motionFilter';
+import { createRecoveringCounter } from './recoveringCounter';
 import { createRestTracker, type RestPose } from './restTracker';
-import { createStandCounter, type StandCounter } from './standCounter';
+import type { StandCounter } from './standCounter';
 import type { StandDetector } from './types';
 
 type Phase =
@@ -11,7 +12,7 @@ type Phase =
   | { name: 'finished' };
 
 function createCountingPhase(seatedPose: RestPose): Phase {
-  return { name: 'counting', counter: createStandCounter(seatedPose) };
+  return { name: 'counting', counter: createRecoveringCounter(seatedPose) };
 }
 
 /** Creates a detector for one test. Time and memory per sample are constant. */
