@@ -23,6 +23,8 @@ export const STEPPER_REPEAT_INTERVAL_MS = 300;
 export const REST_WARNING_SEC = 10;
 /** A session from an earlier date is closed once it has been inactive for this long. */
 export const SESSION_IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
+/** An inactive session lets the screen lock again after this long. */
+export const SESSION_KEEP_AWAKE_MS = 10 * MINUTE_MS;
 
 export const ENTITLEMENT_CACHE_TTL_MS = 7 * DAY_MS;
 export const SLOW_STORE_MS = 10 * SECOND_MS;

@@ -5,7 +5,7 @@ import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useLastDefined } from '../../../hooks/useLastDefined';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { stopSpeech } from '../../../redux/cues/cueThunks';
-import { selectActivePlan } from '../../../redux/plan/planSelectors';
+import { selectActivePlan, selectIsSessionRecentlyActive } from '../../../redux/plan/planSelectors';
 import { selectSessionDraft } from '../../../redux/userData/userDataSelectors';
 import { sessionFinished } from '../../../redux/userData/userDataSlice';
 import { openFromHome } from '../../navigation/openFromHome';
@@ -26,7 +26,7 @@ export function SessionScreen({ navigation }: ScreenProps<'Session'>): ReactElem
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
   const leave = useLeaveConfirmation(isOpen && currentSession.repsDone.length > 0);
 
-  useKeepAwake(isOpen);
+  useKeepAwake(useAppSelector(selectIsSessionRecentlyActive));
 
   useEffect(() => {
     if (isOpen) return;
