@@ -272,6 +272,7 @@ describe('when samples stop', () => {
 
     await tapCountButton(3);
     await advanceTime(TEST_MS);
+    await press('See my result');
     await press('Save');
 
     expect(readStoredData(device).tests).toMatchObject([{ count: 3, countSource: 'manual' }]);
@@ -294,6 +295,7 @@ describe('when samples stop', () => {
 
     await tapCountButton(4);
     await advanceTime(TEST_MS);
+    await press('See my result');
 
     expect(getSummary('5 stands')).toBeOnTheScreen();
     expect(screen.getByText('The phone could not count the whole test')).toBeOnTheScreen();

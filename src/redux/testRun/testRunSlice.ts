@@ -90,7 +90,7 @@ export const testRunSlice = createSlice({
     },
 
     stopScreenTouched({ run }, { payload: { nowMs } }: TimedAction) {
-      if (run?.phase !== 'stop' || run.countingMode === 'sensor') return;
+      if (run?.phase !== 'stop' || run.countingMode !== 'manual') return;
       run.phaseEndsAtMs = Math.max(run.phaseEndsAtMs, nowMs + STOP_SCREEN_IDLE_MS);
     },
 

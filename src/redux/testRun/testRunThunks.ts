@@ -100,7 +100,7 @@ export function advanceTestRun(): AppThunk {
     else if (run.phase === 'leadIn') dispatch(phaseEntered({ phase: 'countdown', nowMs }));
     else if (run.phase === 'countdown') dispatch(phaseEntered({ phase: 'running', nowMs }));
     else if (run.phase === 'running') dispatch(finishTest({ isInBackground: false }));
-    else if (run.countingMode === 'sensor') dispatch(phaseEntered({ phase: 'pickup', nowMs }));
+    else if (run.countingMode !== 'manual') dispatch(phaseEntered({ phase: 'pickup', nowMs }));
     else dispatch(runClosed());
   };
 }
