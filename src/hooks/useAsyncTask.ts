@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
 
-interface AsyncTask {
+export interface AsyncTask {
   status: 'idle' | 'running' | 'succeeded' | 'failed';
   /** Does nothing while an earlier operation is running. */
   runTask(operation: () => Promise<unknown>): void;
+  resetStatus(): void;
 }
 
 export function useAsyncTask(): AsyncTask {
@@ -24,5 +25,5 @@ export function useAsyncTask(): AsyncTask {
     }
   }
 
-  return { status, runTask };
+  return { status, runTask, resetStatus: () => setStatus('idle') };
 }

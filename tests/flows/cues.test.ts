@@ -15,7 +15,7 @@ import {
   TEST_MS,
 } from '../support/standTestActions';
 import { createTestDevice } from '../support/testDevice';
-import { advanceTime, TODAY } from '../support/time';
+import { advanceTime, advanceTimeTo, TODAY } from '../support/time';
 
 describe('in a test', () => {
   test('the countdown, each count and the end are spoken', async () => {
@@ -116,7 +116,7 @@ describe('in Test setup', () => {
     const device = await renderApp({ data: createSampleData({}, { voiceOn: false }) });
     await openTestSetup();
 
-    await press('Hear how it works');
+    await press('Listen');
 
     expect(listSpokenTexts(device)).toEqual([expect.stringContaining('Put a firm chair')]);
   });
@@ -124,7 +124,7 @@ describe('in Test setup', () => {
   test('leaving stops the how-to', async () => {
     const device = await renderApp();
     await openTestSetup();
-    await press('Hear how it works');
+    await press('Listen');
 
     await press('Back');
 
@@ -134,7 +134,7 @@ describe('in Test setup', () => {
   test('Start stops the how-to when the voice is off', async () => {
     const device = await renderApp({ data: createSampleData({}, { voiceOn: false }) });
     await openTestSetup();
-    await press('Hear how it works');
+    await press('Listen');
 
     await press('Start');
 
@@ -195,6 +195,15 @@ describe('in a session', () => {
 
     await completeRemainingSets();
     expect(device.keepAwake.setEnabled.mock.calls).toEqual([[true], [false]]);
+  });
+
+  test('a session that is inactive for 10 minutes lets the screen sleep', async () => {
+    const device = await renderApp({ data });
+    await startSession();
+
+    await advanceTimeTo(TODAY, '09:11');
+
+    expect(isKeptAwake(device)).toBe(false);
   });
 
   test('leaving lets the screen sleep', async () => {

@@ -217,7 +217,7 @@ describe('sharing a report', () => {
     expect(device.files.sharePdf).toHaveBeenCalledTimes(1);
   });
 
-  test('shows a failure until a later attempt succeeds', async () => {
+  test('shows a failure until it is dismissed', async () => {
     const device = await renderWithTest();
     device.files.sharePdf.mockRejectedValueOnce(new Error('Simulated print failure'));
     await press('History');
@@ -225,7 +225,7 @@ describe('sharing a report', () => {
     await press('Share a report');
     expect(screen.getByText('The report could not be shared')).toBeOnTheScreen();
 
-    await press('Share a report');
+    await press('OK');
     expect(screen.queryByText('The report could not be shared')).toBeNull();
   });
 });

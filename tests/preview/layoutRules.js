@@ -1,5 +1,3 @@
-/* global document, getComputedStyle, NodeFilter */
-
 // Runs in the page. `findLayoutViolations` returns one `{ rule, detail }` per violation.
 globalThis.findLayoutViolations = (() => {
   const MIN_FONT_SIZE = 20;

@@ -15,6 +15,7 @@ export async function runWalk({ browser, origin, walk, textSize, onState }) {
     // Reversed, so that the walk continues on the first viewport.
     for (const viewport of [...VIEWPORTS].reverse()) {
       await page.setViewportSize(viewport);
+      await preview.waitForLayout();
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await preview.waitForLayout();

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { PLAN_DAY_COUNT } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -9,10 +8,8 @@ import { sumStands } from '../../services/plan/session';
 import { formatQuantity } from '../../services/text/quantities';
 import type { Plan, PlanDay } from '../../services/userData/schema';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import { Circle } from '../ui/Circle';
-import { Icon } from '../ui/Icon';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { SuccessHeading } from '../ui/SuccessHeading';
 import { PlanCalendar } from './PlanCalendar';
 
 interface DaySummaryProps {
@@ -33,22 +30,11 @@ export function DaySummary({ title, plan, day }: DaySummaryProps): ReactElement 
 
   return (
     <Screen primaryAction={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}>
-      <View style={styles.heading}>
-        <Circle size={96} color="accent">
-          <Icon name="checkmark" size={60} color="onAccent" />
-        </Circle>
-        <Text variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="secondaryText" align="center">
-          {`${standText}${nextDayName} is ready ${availability}.`}
-        </Text>
-      </View>
+      <SuccessHeading
+        title={title}
+        message={`${standText}${nextDayName} is ready ${availability}.`}
+      />
       <PlanCalendar plan={plan} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: 10, marginVertical: 8 },
-});

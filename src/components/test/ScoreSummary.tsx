@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '../../hooks/useTheme';
 import { describeCountUnit, listTestConditions } from '../../services/text/testText';
 import type { TestResult } from '../../services/userData/schema';
 import { Numeral } from '../ui/Numeral';
@@ -14,6 +15,7 @@ export function ScoreSummary({
   test: TestResult;
   caption: string;
 }): ReactElement {
+  const { colors } = useTheme();
   const unit = describeCountUnit(test);
   const conditions = listTestConditions(test);
   return (
@@ -25,12 +27,25 @@ export function ScoreSummary({
       <Row leading={<Numeral value={test.count} size={64} />}>
         <Text variant="strong">{unit}</Text>
         <Text color="secondaryText">{caption}</Text>
-        {conditions.map((condition) => (
-          <Text key={condition} color="secondaryText">
-            {condition}
-          </Text>
-        ))}
       </Row>
+      <View style={styles.tags}>
+        {conditions.map((condition) => (
+          <View key={condition} style={[styles.tag, { backgroundColor: colors.tint }]}>
+            <Text>{condition}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  tag: {
+    maxWidth: '100%',
+    marginVertical: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: 10,
+  },
+});

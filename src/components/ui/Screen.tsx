@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { useTheme } from '../../hooks/useTheme';
 import { selectWriteFailure } from '../../redux/persistence/persistenceSlice';
 import { Button, type ButtonProps } from './Button';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame, type BackAction } from './ScreenFrame';
 import { Text } from './Text';
 import { WriteFailureNotice } from './WriteFailureNotice';
@@ -15,8 +17,12 @@ interface ScreenProps {
   title?: string;
   subtitle?: string;
   backAction?: BackAction;
+  headerAction?: ButtonProps;
   primaryAction?: ButtonProps;
   secondaryActions?: ReactNode;
+  /** An offer never pins its primary action alone, which would hide the terms and the way out. */
+  isOffer?: boolean;
+  isCentered?: boolean;
   /** A change scrolls back to the top, where the new step or message is. */
   scrollResetKey?: unknown;
 }
@@ -27,40 +33,43 @@ export function Screen({
   title,
   subtitle,
   backAction,
+  headerAction,
   primaryAction,
   secondaryActions,
+  isOffer = false,
+  isCentered = false,
   scrollResetKey,
 }: ScreenProps): ReactElement {
-  const { colors, contentWidth, pinnedActions } = useTheme();
+  const { contentWidth, pinnedActions } = useTheme();
   const writeFailure = useAppSelector(selectWriteFailure);
   const scrollViewRef = useRef<ScrollView>(null);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = contentHeight > viewportHeight + 1;
+  const { hasContentBelow, scrollViewProps } = useScrollOverflow();
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey, writeFailure]);
 
-  useEffect(() => {
-    if (isOverflowing) scrollViewRef.current?.flashScrollIndicators();
-  }, [isOverflowing]);
-
   const primaryButton = primaryAction && <Button {...primaryAction} />;
-  const pinnedPrimary = pinnedActions === 'none' ? undefined : primaryButton;
-  const pinnedSecondary = pinnedActions === 'all' ? secondaryActions : undefined;
+  const pinsSecondary = pinnedActions === 'all';
+  const pinsPrimary = pinsSecondary || (pinnedActions === 'primary' && !isOffer);
 
   return (
-    <ScreenFrame backAction={backAction}>
+    <ScreenFrame backAction={backAction} headerAction={headerAction}>
       <ScrollView
         ref={scrollViewRef}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={styles.scrollContent}
+        {...scrollViewProps}
       >
-        <View style={[styles.content, { width: contentWidth }, !backAction && styles.topPadding]}>
+        <View
+          style={[
+            styles.content,
+            { width: contentWidth },
+            !backAction && styles.topPadding,
+            isCentered && styles.centered,
+          ]}
+        >
           <WriteFailureNotice />
           {title ? (
             <View>
@@ -69,23 +78,16 @@ export function Screen({
             </View>
           ) : null}
           {children}
-          {pinnedPrimary ? null : primaryButton}
-          {pinnedSecondary ? null : secondaryActions}
+          {!pinsPrimary && primaryButton}
+          {!pinsSecondary && secondaryActions}
         </View>
       </ScrollView>
-      {pinnedPrimary || pinnedSecondary ? (
-        <View
-          style={[
-            styles.footer,
-            { borderTopColor: isOverflowing ? colors.outline : colors.background },
-          ]}
-        >
-          <View style={[styles.actions, { width: contentWidth }]}>
-            {pinnedPrimary}
-            {pinnedSecondary}
-          </View>
-        </View>
-      ) : null}
+      {pinsPrimary && primaryButton && (
+        <ScreenFooter hasContentBelow={hasContentBelow}>
+          {primaryButton}
+          {pinsSecondary && secondaryActions}
+        </ScreenFooter>
+      )}
     </ScreenFrame>
   );
 }
@@ -94,6 +96,5 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, alignItems: 'center' },
   content: { flexGrow: 1, gap: SIZES.blockGap, paddingBottom: SIZES.blockGap },
   topPadding: { paddingTop: SIZES.screenMargin },
-  footer: { alignItems: 'center', paddingTop: 10, paddingBottom: 12, borderTopWidth: 1 },
-  actions: { gap: 12 },
+  centered: { justifyContent: 'center' },
 });

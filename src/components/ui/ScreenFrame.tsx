@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,10 +28,16 @@ function BackButton({ onPress, label = 'Back', icon = 'chevron-back' }: BackActi
 interface ScreenFrameProps {
   children: ReactNode;
   backAction?: BackAction;
+  /** Shown opposite the back button. */
+  headerAction?: ButtonProps;
 }
 
 /** The background, safe area and back button around a scroll view or list. */
-export function ScreenFrame({ children, backAction }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  children,
+  backAction,
+  headerAction,
+}: ScreenFrameProps): ReactElement {
   const { colors, contentWidth } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -43,6 +49,7 @@ export function ScreenFrame({ children, backAction }: ScreenFrameProps): ReactEl
         {backAction ? (
           <View style={[styles.header, { width: contentWidth }]}>
             <BackButton {...backAction} />
+            {headerAction && <Button variant="plain" {...headerAction} />}
           </View>
         ) : null}
         {children}
@@ -53,12 +60,12 @@ export function ScreenFrame({ children, backAction }: ScreenFrameProps): ReactEl
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  header: { alignSelf: 'center', alignItems: 'flex-start' },
+  header: { alignSelf: 'center', flexDirection: 'row', justifyContent: 'space-between' },
   backButton: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
     marginLeft: -8,
-    paddingRight: SIZES.screenMargin,
+    paddingRight: 8,
   },
 });

@@ -2,20 +2,25 @@ import type { ReactElement } from 'react';
 
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { Button, type ButtonProps } from './Button';
-import { Notice } from './Notice';
+import type { DialogText } from './Dialog';
+import { TaskFailureDialog } from './TaskFailureDialog';
 
 interface TaskButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'icon'> {
   operation(): Promise<unknown>;
-  failure: { title: string; message: string };
+  failure: DialogText;
 }
 
 /** A button for an operation that takes time and can fail. */
 export function TaskButton({ operation, failure, ...buttonProps }: TaskButtonProps): ReactElement {
-  const { status, runTask } = useAsyncTask();
+  const task = useAsyncTask();
   return (
     <>
-      <Button {...buttonProps} isBusy={status === 'running'} onPress={() => runTask(operation)} />
-      {status === 'failed' && <Notice tone="warning" {...failure} />}
+      <Button
+        {...buttonProps}
+        isBusy={task.status === 'running'}
+        onPress={() => task.runTask(operation)}
+      />
+      <TaskFailureDialog task={task} {...failure} />
     </>
   );
 }

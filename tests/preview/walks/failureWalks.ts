@@ -33,20 +33,25 @@ export const FAILURE_WALKS = [
       await press('History');
       await press('Share a report');
       await inspectState('report-failed', 'could not be shared');
+      await press('OK');
       await press('Back');
       await press('Settings');
       await press('Backup');
       await press('Save a backup');
       await inspectState('backup-failed', 'could not be made');
+      await press('OK');
       await press('Back');
       await press('About the reference');
       await press('Open the source');
       await inspectState('source-link-failed', 'Search the web');
+      await press('OK');
       await press('Back');
       await press(/^Manage subscription/);
+      await inspectState('manage-subscription-failed', 'press your picture');
+      await press('OK');
       await press('Delete all data');
       await press('Delete everything');
-      await inspectState('settings-failed', 'could not be deleted');
+      await inspectState('delete-all-failed', 'could not be deleted');
     },
   },
   {

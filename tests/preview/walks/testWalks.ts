@@ -13,11 +13,7 @@ async function runToDeadline({ page, advanceSeconds }) {
 export const TEST_WALKS = [
   {
     scenario: 'fresh',
-    async run({ press, inspectState }) {
-      await inspectState('first-run', 'Before you begin');
-      await press('I understand');
-      await inspectState('home-empty', 'How strong are your legs?');
-    },
+    run: ({ inspectState }) => inspectState('first-run', 'Before you begin'),
   },
   {
     scenario: 'profile',
@@ -54,6 +50,7 @@ export const TEST_WALKS = [
   {
     scenario: 'empty',
     async run({ press, inspectState, advanceSeconds }) {
+      await inspectState('home-empty', 'How strong are your legs?');
       await press('History');
       await inspectState('history-empty', 'No tests yet');
       await press('Take the 30-second test');
@@ -95,6 +92,7 @@ export const TEST_WALKS = [
       await advanceSeconds(26);
       await inspectState('sensor-lost-run', 'The phone cannot count');
       await advanceSeconds(20);
+      await press('See my result');
       await inspectState('sensor-lost-result', 'could not count the whole test');
     },
   },

@@ -22,7 +22,8 @@ export function AboutReferenceScreen({ navigation }: ScreenProps<'AboutReference
       </Section>
       <Section title="When it applies">
         You do the full 30 seconds with your arms crossed, on a straight chair with no arms and a
-        seat about 17 inches (43 cm) high. More than halfway up at the end counts as a stand.
+        seat about 17&nbsp;inches (43&nbsp;cm) high. More than halfway up at the end counts as a
+        stand.
       </Section>
       <Section title="A guide only">
         It is not a diagnosis, and scores vary by 1 or 2 from day to day. Talk to your doctor if you

@@ -14,6 +14,7 @@ import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { IconPoint } from '../../ui/IconPoint';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { TaskFailureDialog } from '../../ui/TaskFailureDialog';
 import { Text } from '../../ui/Text';
 import { RestoreSuccess } from './RestoreSuccess';
 
@@ -40,7 +41,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     <Screen
       title="Backup"
       backAction={{ onPress: navigation.goBack }}
-      scrollResetKey={`${state.status} ${share.status}`}
+      scrollResetKey={state.status}
       primaryAction={hasTests ? saveAction : restoreAction}
       secondaryActions={<Button {...(hasTests ? restoreAction : saveAction)} variant="outline" />}
     >
@@ -51,13 +52,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
           message={BACKUP_PROBLEM_MESSAGES[state.problem]}
         />
       )}
-      {share.status === 'failed' && (
-        <Notice
-          tone="warning"
-          title="The backup could not be made"
-          message="Check that your phone has free space, then try again."
-        />
-      )}
+      <TaskFailureDialog
+        task={share}
+        title="The backup could not be made"
+        message="Check that your phone has free space, then try again."
+      />
       <Text color="secondaryText">
         Your data is only on this phone. A backup file keeps it safe, and moves it to your next
         phone.

@@ -5,8 +5,8 @@ import { useReminderSwitch } from '../../../hooks/useReminderSwitch';
 import { selectUserData } from '../../../redux/userData/userDataSelectors';
 import { describeContents } from '../../../services/text/backupText';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { SuccessHeading } from '../../ui/SuccessHeading';
 import { TextLink } from '../../ui/TextLink';
 
 export function RestoreSuccess(): ReactElement {
@@ -15,16 +15,16 @@ export function RestoreSuccess(): ReactElement {
   const reminder = useReminderSwitch();
   return (
     <Screen
-      title="Welcome back"
+      isCentered
       primaryAction={{ label: 'Back to Home', onPress: () => navigation.popToTop() }}
     >
-      <Notice
-        tone="success"
+      <SuccessHeading
         title="Your backup is restored"
         message={`This phone now has ${describeContents(data)}.`}
       />
       {reminder.isBlocked && (
         <TextLink
+          align="center"
           label="Turn your daily reminder back on"
           onPress={() => navigation.navigate('Reminder')}
         />

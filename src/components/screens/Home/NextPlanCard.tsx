@@ -38,7 +38,7 @@ export function NextPlanCard({ latestTestId }: { latestTestId: string }): ReactE
   return (
     <Card color="hero">
       <Text variant="title" color="onHero">
-        Build stronger legs in 30 days
+        A 30-day plan for your legs
       </Text>
       <Text color="onHero">
         A few minutes a day with one chair, starting from your latest test.

@@ -51,6 +51,7 @@ export function Paywall({
     <Screen
       title={title}
       backAction={{ label: 'Not now', icon: 'close', onPress: navigation.goBack }}
+      isOffer
       scrollResetKey={awaitedOperation}
       primaryAction={{
         label: product ? `Buy for ${product.localizedPrice} a ${product.period}` : 'Buy',
@@ -80,7 +81,10 @@ export function Paywall({
           <Button label="Retry" variant="outline" onPress={() => void dispatch(loadPaywall())} />
         </Notice>
       )}
-      <Text color="secondaryText">{`${introduction} A subscription opens the rest. The test stays free.`}</Text>
+      {/* A notice takes the room of the introduction, so that the renewal terms stay in view. */}
+      {!idleNotice && (
+        <Text color="secondaryText">{`${introduction} A subscription opens the rest. The test stays free.`}</Text>
+      )}
       {product && (
         <View role="radiogroup" aria-label="Subscription" style={{ gap: 12 }}>
           {products.map((option) => (

@@ -6,7 +6,7 @@ import { selectSubscriptionStatus } from '../../../redux/subscription/subscripti
 import type { ScreenProps } from '../../navigation/routes';
 import { ManageSubscriptionButton } from '../../plan/ManageSubscriptionButton';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { SuccessHeading } from '../../ui/SuccessHeading';
 import { Paywall } from './Paywall';
 import { UnlockedNotice } from './UnlockedNotice';
 
@@ -19,14 +19,12 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
     );
 
   return (
-    <Screen
-      title="All 30 days are open"
-      primaryAction={{ label: 'Done', onPress: navigation.goBack }}
-    >
+    <Screen isCentered primaryAction={{ label: 'Done', onPress: navigation.goBack }}>
       <UnlockedNotice />
-      <Text color="secondaryText">
-        Your subscription covers every plan. It renews until you cancel.
-      </Text>
+      <SuccessHeading
+        title="All 30 days are open"
+        message="Your subscription covers every plan. It renews until you cancel."
+      />
       <ManageSubscriptionButton />
     </Screen>
   );

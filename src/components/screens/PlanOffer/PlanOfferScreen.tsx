@@ -8,6 +8,7 @@ import { selectSubscriptionStatus } from '../../../redux/subscription/subscripti
 import { selectSettings, selectTestById } from '../../../redux/userData/userDataSelectors';
 import { settingsChanged } from '../../../redux/userData/userDataSlice';
 import { calculatePrescription, calculateStartLevel } from '../../../services/plan/prescription';
+import { compareWithReference } from '../../../services/reference/reference';
 import { describeProgress, describeSets, SUPPORT_TEXT } from '../../../services/text/planText';
 import { openFromHome } from '../../navigation/openFromHome';
 import type { ScreenProps } from '../../navigation/routes';
@@ -31,6 +32,8 @@ export function PlanOfferScreen({
   const isSubscribed = useAppSelector(selectSubscriptionStatus) === 'active';
   const { reminderOffered, reminderOn } = useAppSelector(selectSettings);
   const [isConfirming, setIsConfirming] = useState(false);
+  // The result screen showed the comparison, unless the profile is added from here.
+  const [wasReferenceShown] = useState(() => Boolean(test && compareWithReference(test)));
   if (!test) return null;
 
   const prescription = calculatePrescription(calculateStartLevel(test), 1);
@@ -44,6 +47,7 @@ export function PlanOfferScreen({
 
   return (
     <Screen
+      isOffer
       primaryAction={{
         label: 'Start 30-day plan',
         onPress: activePlan ? () => setIsConfirming(true) : handleStart,
@@ -64,7 +68,7 @@ export function PlanOfferScreen({
       <IconPoint icon="lock-open">
         {`Days 1 to ${FREE_DAY_COUNT} are free. ${isSubscribed ? 'Your subscription covers the rest.' : 'The rest needs a subscription.'}`}
       </IconPoint>
-      {isNewResult && <SavedTestReference test={test} />}
+      {isNewResult && !wasReferenceShown && <SavedTestReference test={test} />}
       {isConfirming && activePlan && (
         <ConfirmDialog
           title="Replace your current plan?"

@@ -7,6 +7,7 @@ import type { LoadFailure } from '../../../services/persistence/userDataReposito
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
+import { TaskFailureDialog } from '../../ui/TaskFailureDialog';
 import { ProblemScreen } from './ProblemScreen';
 
 const CONTENT = {
@@ -61,13 +62,11 @@ export function LoadFailureScreen({ failure }: { failure: LoadFailure }): ReactE
     >
       {/* A successful load replaces this screen, so a finished retry means that it failed again. */}
       {retry.status === 'succeeded' && <Notice tone="warning" title="It still cannot be opened." />}
-      {reset.status === 'failed' && (
-        <Notice
-          tone="warning"
-          title="Could not start again"
-          message="Your phone may be full. Free some space, then try again."
-        />
-      )}
+      <TaskFailureDialog
+        task={reset}
+        title="Could not start again"
+        message="Your phone may be full. Free some space, then try again."
+      />
       {isConfirming && (
         <ConfirmDialog
           title="Start again?"

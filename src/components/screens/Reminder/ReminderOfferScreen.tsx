@@ -19,6 +19,7 @@ export function ReminderOfferScreen({ navigation }: ScreenProps<'ReminderOffer'>
   return (
     <Screen
       title="Would a daily reminder help?"
+      isOffer
       scrollResetKey={reminder.isBlocked}
       primaryAction={{ label: 'Yes, remind me', onPress: () => void handleAccept() }}
       secondaryActions={

@@ -6,6 +6,7 @@ import { useRestTimer } from '../../../hooks/useRestTimer';
 import { useTheme } from '../../../hooks/useTheme';
 import { startNextSet } from '../../../redux/plan/planThunks';
 import { pluralizeNoun } from '../../../services/text/quantities';
+import { ThemeProvider } from '../../app/ThemeProvider';
 import { Button } from '../../ui/Button';
 import { Circle } from '../../ui/Circle';
 import { Icon } from '../../ui/Icon';
@@ -13,6 +14,9 @@ import { Numeral } from '../../ui/Numeral';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { Text } from '../../ui/Text';
 import { SessionStepScreen, type SessionStepProps } from './SessionStepScreen';
+
+/** The ring size that the unit label needs for each unit of text scale. */
+const MIN_RING_SIZE = 170;
 
 export function RestStep({
   session,
@@ -54,7 +58,9 @@ export function RestStep({
               trackColor="tint"
             >
               <Numeral value={secondsLeft} size={Math.round(ringSize * 0.4)} isTicking />
-              <Text color="secondaryText">{unit}</Text>
+              <ThemeProvider maxScale={ringSize / MIN_RING_SIZE}>
+                <Text color="secondaryText">{unit}</Text>
+              </ThemeProvider>
             </ProgressRing>
           </View>
         )}
@@ -64,7 +70,9 @@ export function RestStep({
             align="center"
           >{`Next: set ${nextSetNumber} of ${session.sets}`}</Text>
           <Text color="secondaryText" align="center">
-            {isOver ? 'Start whenever you are ready.' : 'You will hear when it is time.'}
+            {isOver
+              ? 'Start whenever you are ready.'
+              : 'Leave the screen on, and you will hear when it is time.'}
           </Text>
         </View>
       </View>

@@ -5,34 +5,32 @@ import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { deleteAllData } from '../../../redux/persistence/persistenceThunks';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
+import { TaskFailureDialog } from '../../ui/TaskFailureDialog';
 
 export function DeleteAllData(): ReactElement {
   const dispatch = useAppDispatch();
-  const { status, runTask } = useAsyncTask();
+  const task = useAsyncTask();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handleConfirm(): void {
     setIsConfirming(false);
-    runTask(() => dispatch(deleteAllData()));
+    task.runTask(() => dispatch(deleteAllData()));
   }
 
   return (
     <>
-      {status === 'failed' && (
-        <Notice
-          tone="warning"
-          title="Your data could not be deleted"
-          message="Restart your phone, then try again."
-        />
-      )}
+      <TaskFailureDialog
+        task={task}
+        title="Your data could not be deleted"
+        message="Restart your phone, then try again."
+      />
       <RowGroup>
         <ListRow
           icon="trash"
           label="Delete all data"
           color="danger"
-          isDisabled={status === 'running'}
+          isDisabled={task.status === 'running'}
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>

@@ -12,10 +12,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { MANAGE_SUBSCRIPTION_FAILURE } from '../../plan/ManageSubscriptionButton';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { TaskFailureDialog } from '../../ui/TaskFailureDialog';
 import { Text } from '../../ui/Text';
 import { ToggleRow } from '../../ui/ToggleRow';
 import { DeleteAllData } from './DeleteAllData';
@@ -92,9 +92,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => manageSubscription.runTask(() => links.openSubscriptionSettings())}
         />
       </RowGroup>
-      {manageSubscription.status === 'failed' && (
-        <Notice tone="warning" {...MANAGE_SUBSCRIPTION_FAILURE} />
-      )}
+      <TaskFailureDialog task={manageSubscription} {...MANAGE_SUBSCRIPTION_FAILURE} />
       <RowGroup>
         <ListRow
           icon="book"

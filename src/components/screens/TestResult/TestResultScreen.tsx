@@ -76,11 +76,12 @@ export function TestResultScreen({ navigation }: ScreenProps<'TestResult'>): Rea
     >
       <ResultCountCard draft={draft} />
       <ResultNotices draft={draft} />
-      {reference && <ReferenceCard reference={reference} />}
+
       <HandUseToggle
         usedHands={draft.usedHands}
         onChange={(usedHands) => dispatch(resultDraftEdited({ usedHands }))}
       />
+      {reference && <ReferenceCard reference={reference} />}
       {isOpen && dialog === 'discard' && (
         <ConfirmDialog
           title="Discard this result?"

@@ -22,15 +22,15 @@ export function RunningView({ countingMode, onStop }: RunningViewProps): ReactEl
   const { top } = useSafeAreaInsets();
   const headerHeight = useWindowDimensions().height / 3 - top;
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
-      <View style={{ flex: 1, justifyContent: 'flex-end' }}>
-        <ThemeProvider maxScale={headerHeight / MIN_HEADER_HEIGHT}>
+    <ThemeProvider maxScale={headerHeight / MIN_HEADER_HEIGHT}>
+      <View style={{ flex: 1, backgroundColor: colors.background }}>
+        <View style={{ flex: 1, justifyContent: 'flex-end' }}>
           <RunHeader height={headerHeight} onStop={onStop} />
-        </ThemeProvider>
+        </View>
+        <View style={{ flex: 2 }}>
+          <CountButton countingMode={countingMode} />
+        </View>
       </View>
-      <View style={{ flex: 2 }}>
-        <CountButton countingMode={countingMode} />
-      </View>
-    </View>
+    </ThemeProvider>
   );
 }

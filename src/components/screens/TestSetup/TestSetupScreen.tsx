@@ -12,7 +12,6 @@ import { MovementPicture } from '../../illustrations/MovementPicture';
 import { PhonePlacementPicture } from '../../illustrations/PhonePlacementPicture';
 import { openFromHome } from '../../navigation/openFromHome';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { Screen } from '../../ui/Screen';
@@ -26,7 +25,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
   const prefersSensor = useAppSelector((state) => selectSettings(state).sensorAssistDefault);
   const isSensorUnavailable = useSensorAvailability() === 'unavailable';
   const usesSensor = prefersSensor && !isSensorUnavailable;
-  const sensorDetail = usesSensor ? 'On: you check it at the end' : 'Off: you or a helper taps';
+  const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you or a helper taps';
 
   useEffect(() => dispatch(prepareCues()), [dispatch]);
 
@@ -55,9 +54,14 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
     <Screen
       title="Set up your chair"
       backAction={{ onPress: navigation.goBack }}
+      headerAction={{ label: 'Listen', icon: 'volume-high', onPress: speakInstructions }}
       primaryAction={{ label: 'Start', onPress: handleStart }}
     >
-      <MovementPicture support="arms_crossed" maxHeight={130} isAnimated />
+      {usesSensor ? (
+        <PhonePlacementPicture figureHeight={130} />
+      ) : (
+        <MovementPicture support="arms_crossed" maxHeight={130} isAnimated />
+      )}
       <SetupSteps isRetest={isRetest} />
       <Notice tone="warning" title="Stop for pain or dizziness." isStatic />
       <RowGroup>
@@ -69,21 +73,14 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
           onChange={(isOn) => dispatch(settingsChanged({ sensorAssistDefault: isOn }))}
         />
       </RowGroup>
-      {usesSensor && <PhonePlacementPicture figureHeight={170} />}
       <Text color="secondaryText">
         {usesSensor
           ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
           : 'Crossed arms cannot tap. On your own? Count aloud and enter the number at the end.'}
       </Text>
-      <Button
-        label="Hear how it works"
-        variant="outline"
-        icon="volume-high"
-        onPress={speakInstructions}
-      />
       <Text color="secondaryText">
-        No sound? Turn the volume up. The best chair has no arms and a seat about 17 inches (43 cm)
-        high.
+        The best chair has no arms, and a seat about 17&nbsp;inches (43&nbsp;cm) high. Press Listen
+        to hear the steps and check your volume.
       </Text>
     </Screen>
   );

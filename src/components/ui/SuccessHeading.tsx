@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Circle } from './Circle';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function SuccessHeading({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Circle size={96} color="accent">
+        <Icon name="checkmark" size={60} color="onAccent" />
+      </Circle>
+      <Text variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="secondaryText" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: 10, marginVertical: 8 },
+});
