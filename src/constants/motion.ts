@@ -72,6 +72,15 @@ export const PAUSE_VELOCITY_M_PER_S = 0.09;
 /** A pause of this duration ends a movement, so that small movements do not add up to a stand. */
 export const PAUSE_DURATION_S = 0.1;
 
+// Failed attempts
+
+/** A first rise below this height that ends still tilted may be a failed attempt. */
+export const MAX_FAILED_ATTEMPT_RISE_M = 0.25;
+/** Time from the top of a failed attempt until the user is back on the seat. */
+export const FAILED_ATTEMPT_WINDOW_S = 1.2;
+/** Loss of velocity that tells dropping back from straightening up. */
+export const FAILED_ATTEMPT_VELOCITY_DROP_M_PER_S = 0.2;
+
 // Stands counted by tilt
 
 /** Tilt from the seated direction that a thigh reaches and a leaning trunk rarely does. */

@@ -2,6 +2,7 @@ import {
   BRISK_VELOCITY_DROP_M_PER_S,
   DESCENT_VELOCITY_DROP_M_PER_S,
   HALFWAY_RISE_FRACTION,
+  MAX_FAILED_ATTEMPT_RISE_M,
   MAX_RISE_M,
   MAX_THIGH_RISE_M,
   MAX_TRUNK_LEAN_DEG,
@@ -17,6 +18,7 @@ import {
   TRUNK_STRAIGHTENING_DEG,
   UPRIGHT_TILT_DEG,
 } from '../../constants/motion';
+import { createFailedAttemptFilter, type FailedAttemptFilter } from './failedAttemptFilter';
 import { createHeightEstimator } from './heightEstimator';
 import type { MotionFrame } from './motionFilter';
 import type { RestPose } from './restTracker';
@@ -38,6 +40,8 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
   let isStanding = false;
   let usualRiseM: number | null = null;
   let pauseS = 0;
+  /** Set while the only stand so far is withheld as a possible failed attempt. */
+  let doubtfulStand: FailedAttemptFilter | null = null;
   /** Velocity at the moment that the last stand was counted. */
   let standVelocityMPerS = 0;
   /** Highest velocity reached by accelerating since the last stand or pause. */
@@ -80,7 +84,11 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
 
   function countStand(tiltDeg: number): void {
     count += 1;
-    if (hasStraightened(tiltDeg) || tiltDeg < UPRIGHT_TILT_DEG / 2) trunkStandCount += 1;
+    const isTrunkStand = hasStraightened(tiltDeg) || tiltDeg < UPRIGHT_TILT_DEG / 2;
+    if (isTrunkStand) trunkStandCount += 1;
+    // A second stand confirms the first: some pockets rise this little on every stand.
+    const isDoubtful = count === 1 && !isTrunkStand && heightM < MAX_FAILED_ATTEMPT_RISE_M;
+    doubtfulStand = isDoubtful ? createFailedAttemptFilter() : null;
     const riseM = Math.min(Math.max(heightM, MIN_RISE_M), MAX_RISE_M);
     usualRiseM = ((usualRiseM ?? riseM) + riseM) / 2;
     isStanding = true;
@@ -120,13 +128,16 @@ export function createHeightCounter(seatedPose: RestPose): HeightCounter {
     addFrame(frame, tiltDeg) {
       const previousVelocityMPerS = velocityMPerS;
       ({ heightM, velocityMPerS } = estimator.addFrame(frame, tiltDeg));
+      doubtfulStand?.addMotion(frame.stepS, standVelocityMPerS - velocityMPerS, tiltDeg);
+      if (doubtfulStand?.isConfirmed()) doubtfulStand = null;
       if (isStanding) trackDescent();
       else trackRise(tiltDeg, velocityMPerS > previousVelocityMPerS);
       trackPause(frame);
     },
-    getCount: () => count,
+    getCount: () => (doubtfulStand === null ? count : 0),
     getTrunkStandCount: () => trunkStandCount,
     isPastHalfway() {
+      if (doubtfulStand !== null) return !doubtfulStand.hasDropped();
       const halfwayM = usualRiseM === null ? MIN_RISE_M : HALFWAY_RISE_FRACTION * usualRiseM;
       const currentHeightM = heightM + velocityMPerS * SMOOTHING_TIME_CONSTANT_S;
       return !isStanding && velocityMPerS > 0 && currentHeightM > halfwayM;

@@ -226,6 +226,31 @@ it('counts by height when the phone tilts too little in the pocket', () => {
   expect(runTest(generateSamples({ placement: 'pocket', riseFraction: 0.75 })).count).toBe(10);
 });
 
+describe('a single low rise that ends still tilted', () => {
+  const samples = generateSamples({
+    placement: 'pocket',
+    standCount: 1,
+    durationMs: 1800,
+    riseFraction: 0.7,
+  });
+  const topMs = GO_MS + 880;
+
+  it('is not counted when the user drops straight back', () => {
+    expect(runTest(samples).count).toBe(0);
+  });
+
+  it('is counted when the user stays up', () => {
+    const { y, z } = samples.find((sample) => sample.timeMs === GO_MS);
+    const standing = rotateAboutX({ x: 0, y, z }, -0.7 * 1.35);
+    const held = samples.map(({ timeMs }) => ({ ...standing, timeMs }));
+    expect(runTest(spliceSamples(samples, held, topMs)).cueTimesMs).toHaveLength(1);
+  });
+
+  it('is counted when the deadline falls at its top', () => {
+    expect(runTest(samples, topMs + 60).count).toBe(1);
+  });
+});
+
 it('reports nothing at a deadline that no sample preceded', () => {
   expect(countWithoutLeadIn([])).toBe(0);
 });
