@@ -50,6 +50,7 @@ const REFUSED_FILES = {
   },
   invalid: {
     'version 0': editDocument((document) => (document.formatVersion = 0)),
+    'a version as text': editDocument((document) => (document.formatVersion = '1')),
     'no settings': editData((data) => delete data.settings),
     'a count of 100': editData(({ tests }) => (tests[0].count = 100)),
     'a count as text': editData(({ tests }) => (tests[0].count = '4')),
