@@ -7,7 +7,7 @@ const MIN_ROW_WIDTH_EM = 11;
 const MIN_LINE_COUNT_TO_PIN_ALL = 23;
 const MIN_LINE_COUNT_TO_PIN_PRIMARY = 14;
 
-export interface TextMetrics {
+interface TextMetrics {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

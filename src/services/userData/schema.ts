@@ -111,7 +111,6 @@ export const userDataSchema = z.object({
 export type UserData = z.infer<typeof userDataSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type Profile = Pick<Settings, 'birthYear' | 'sex'>;
-export type Sex = z.infer<typeof sex>;
 export type TestResult = z.infer<typeof testResultSchema>;
 export type ResultDraft = z.infer<typeof resultDraftSchema>;
 export type Prescription = z.infer<typeof prescriptionSchema>;
