@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
 import { selectResultDraft, selectSettings } from '../../redux/userData/userDataSelectors';
 import { AboutReferenceScreen } from '../screens/AboutReference/AboutReferenceScreen';
@@ -38,12 +38,16 @@ import { useReminderPress } from './useReminderPress';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-const UNSAVED_RESULT_STATE = { routes: [{ name: 'Home' }, { name: 'TestResult' }] };
+const UNSAVED_RESULT_STATE = {
+  routes: [{ name: 'Home' }, { name: 'TestResult', params: { isRecovered: true } }],
+};
 
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const isFirstRun = useAppSelector((state) => !selectSettings(state).safetyAcknowledgedAt);
-  const hasUnsavedResult = useAppSelector((state) => selectResultDraft(state) !== null);
+  // Read once: a subscription would render the whole navigator again whenever a test is saved.
+  const store = useAppStore();
+  const [hasUnsavedResult] = useState(() => selectResultDraft(store.getState()) !== null);
   const navigation = useNavigationContainerRef<RouteParams>();
   const [isReady, setIsReady] = useState(false);
   useReminderPress(isReady ? navigation : null);

@@ -6,7 +6,8 @@ export type RouteParams = {
   Home: undefined;
   TestSetup: { isRetest: boolean };
   TestRun: undefined;
-  TestResult: undefined;
+  /** `isRecovered`: the result was left unsaved earlier, not just taken. */
+  TestResult: { isRecovered: boolean };
   TestSaved: { testId: string; wasRetestAttempt: boolean };
   PlanOffer: { testId: string; isNewResult: boolean };
   ReminderOffer: undefined;

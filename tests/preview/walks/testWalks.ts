@@ -49,7 +49,7 @@ export const TEST_WALKS = [
   },
   {
     scenario: 'empty',
-    async run({ press, inspectState, advanceSeconds }) {
+    async run({ page, press, inspectState, advanceSeconds }) {
       await inspectState('home-empty', 'How strong are your legs?');
       await press('History');
       await inspectState('history-empty', 'No tests yet');
@@ -57,6 +57,8 @@ export const TEST_WALKS = [
       await press('Start');
       await advanceSeconds(36);
       await inspectState('result-no-taps', 'How many stands did you do?');
+      await page.reload();
+      await inspectState('result-recovered', 'Not saved yet');
       await press('Save');
       await inspectState('result-zero-dialog', 'Save 0 stands?');
       await press('Save 0 stands');

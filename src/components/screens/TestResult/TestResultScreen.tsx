@@ -16,6 +16,7 @@ import {
 } from '../../../redux/userData/userDataSlice';
 import { compareWithReference } from '../../../services/reference/reference';
 import { createTestResult } from '../../../services/standTest/testResult';
+import { formatDate } from '../../../services/text/dates';
 import type { ResultDraft, TestResult } from '../../../services/userData/schema';
 import { openFromHome } from '../../navigation/openFromHome';
 import type { Route, ScreenProps } from '../../navigation/routes';
@@ -36,7 +37,10 @@ function getRouteAfterSave(draft: ResultDraft, test: TestResult, hasActivePlan: 
   };
 }
 
-export function TestResultScreen({ navigation }: ScreenProps<'TestResult'>): ReactElement | null {
+export function TestResultScreen({
+  navigation,
+  route,
+}: ScreenProps<'TestResult'>): ReactElement | null {
   const dispatch = useAppDispatch();
   const currentDraft = useAppSelector(selectResultDraft);
   const isOpen = currentDraft !== null;
@@ -66,6 +70,11 @@ export function TestResultScreen({ navigation }: ScreenProps<'TestResult'>): Rea
   return (
     <Screen
       title={draft.recordedCount === 0 ? 'How many stands did you do?' : 'Your result'}
+      subtitle={
+        route.params.isRecovered
+          ? `From ${formatDate(draft.takenAt, 'long')}. Not saved yet.`
+          : undefined
+      }
       primaryAction={{
         label: 'Save',
         onPress: isAwaitingCount ? () => setDialog('saveZero') : saveResult,

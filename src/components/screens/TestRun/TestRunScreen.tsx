@@ -38,7 +38,7 @@ export function TestRunScreen({ navigation }: ScreenProps<'TestRun'>): ReactElem
 
   useEffect(() => {
     if (isActive) return;
-    if (hasResult) openFromHome(navigation, { name: 'TestResult' });
+    if (hasResult) openFromHome(navigation, { name: 'TestResult', params: { isRecovered: false } });
     else navigation.goBack();
   }, [hasResult, isActive, navigation]);
 

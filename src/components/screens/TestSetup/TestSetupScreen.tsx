@@ -41,7 +41,8 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
   function handleStart(): void {
     const outcome = dispatch(startTest({ isRetest, usesSensor }));
     if (outcome === 'started') navigation.navigate('TestRun');
-    else openFromHome(navigation, { name: outcome === 'retestClosed' ? 'Today' : 'TestResult' });
+    else if (outcome === 'retestClosed') openFromHome(navigation, { name: 'Today' });
+    else openFromHome(navigation, { name: 'TestResult', params: { isRecovered: true } });
   }
 
   function speakInstructions(): void {
