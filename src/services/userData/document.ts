@@ -26,14 +26,30 @@ export type DocumentProblem = 'empty' | 'truncated' | 'foreign' | 'unsupportedVe
 type ParsedDocument =
   { status: 'parsed'; document: UserDataDocument } | { status: DocumentProblem };
 
+// Tests and plans are immutable, and a change replaces few of them. Reusing the JSON of the others
+// keeps a write from blocking a tap as the history grows.
+const recordJsonCache = new WeakMap<object, string>();
+
+function serializeRecord(record: object): string {
+  const json = recordJsonCache.get(record) ?? JSON.stringify(record);
+  recordJsonCache.set(record, json);
+  return json;
+}
+
+function serializeData(data: UserData): string {
+  const fields = Object.entries(data).map(([name, value]) => {
+    const json = Array.isArray(value)
+      ? `[${value.map(serializeRecord).join(',')}]`
+      : JSON.stringify(value);
+    return `"${name}":${json}`;
+  });
+  return `{${fields.join(',')}}`;
+}
+
+/** Equals `JSON.stringify` of the `UserDataDocument`. */
 export function serializeDocument(data: UserData, wallTimeMs: number): string {
-  const document: UserDataDocument = {
-    app: APP_MARKER,
-    formatVersion: FORMAT_VERSION,
-    savedAt: new Date(wallTimeMs).toISOString(),
-    data,
-  };
-  return JSON.stringify(document);
+  const savedAt = new Date(wallTimeMs).toISOString();
+  return `{"app":"${APP_MARKER}","formatVersion":${FORMAT_VERSION},"savedAt":"${savedAt}","data":${serializeData(data)}}`;
 }
 
 function classifyMalformedJson(json: string): DocumentProblem {
