@@ -34,6 +34,8 @@ export function useBackupRestore(): BackupRestore {
     async confirmRestore() {
       if (state.status !== 'confirming') return;
       setState({ status: 'writing' });
+      // Lets the spinner show before a large backup is serialized.
+      await new Promise(requestAnimationFrame);
       const result = await dispatch(replaceUserData(state.document.data));
       setState(
         result === 'saved' ? { status: 'restored' } : { status: 'refused', problem: result },

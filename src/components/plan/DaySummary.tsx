@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { PLAN_DAY_COUNT } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -23,6 +23,8 @@ interface DaySummaryProps {
 export function DaySummary({ title, plan, day }: DaySummaryProps): ReactElement {
   const navigation = useAppNavigation();
   const isTodayRecorded = useAppSelector(selectIsTodayRecorded);
+  // The 30 cells render just after the heading, so that they do not delay the response to the press.
+  const showsCalendar = useDeferredValue(true, false);
   const nextDayNumber = getNextDayNumber(plan);
   const standText = day ? `You did ${formatQuantity(sumStands(day.repsDone), 'stand')}. ` : '';
   const nextDayName = nextDayNumber === PLAN_DAY_COUNT ? 'Your retest' : `Day ${nextDayNumber}`;
@@ -34,7 +36,7 @@ export function DaySummary({ title, plan, day }: DaySummaryProps): ReactElement 
         title={title}
         message={`${standText}${nextDayName} is ready ${availability}.`}
       />
-      <PlanCalendar plan={plan} />
+      {showsCalendar && <PlanCalendar plan={plan} />}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useTheme } from '../../hooks/useTheme';
 import { selectIsSaved, selectWriteFailure } from '../../redux/persistence/persistenceSlice';
 import { formatQuantity } from '../../services/text/quantities';
 import { Icon } from '../ui/Icon';
@@ -11,11 +12,16 @@ import { Text } from '../ui/Text';
 export function SaveStatus({ count }: { count: number }): ReactElement {
   const isSaved = useAppSelector(selectIsSaved);
   const writeFailure = useAppSelector(selectWriteFailure);
+  const { colors } = useTheme();
   const stands = formatQuantity(count, 'stand');
   const unsavedText = writeFailure ? `${stands}, not saved yet` : `Saving ${stands}…`;
   return (
     <View style={styles.row}>
-      <Icon name={isSaved ? 'checkmark-circle' : 'time-outline'} />
+      {isSaved || writeFailure ? (
+        <Icon name={isSaved ? 'checkmark-circle' : 'alert-circle'} />
+      ) : (
+        <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
+      )}
       <Text variant="strong" color="primary">
         {isSaved ? `${stands} saved` : unsavedText}
       </Text>
@@ -25,4 +31,5 @@ export function SaveStatus({ count }: { count: number }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  spinner: { width: 28, height: 28 },
 });

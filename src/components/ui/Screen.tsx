@@ -1,9 +1,10 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import { useTheme } from '../../hooks/useTheme';
 import { selectWriteFailure } from '../../redux/persistence/persistenceSlice';
 import { Button, type ButtonProps } from './Button';
@@ -45,9 +46,8 @@ export function Screen({
   const scrollViewRef = useRef<ScrollView>(null);
   const { hasContentBelow, scrollViewProps } = useScrollOverflow();
 
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey, writeFailure]);
+  useScrollReset(scrollViewRef, scrollResetKey);
+  useScrollReset(scrollViewRef, writeFailure);
 
   const primaryButton = primaryAction && <Button {...primaryAction} />;
   const pinsSecondary = pinnedActions === 'all';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectPlanStep } from '../../../redux/plan/planSelectors';
 import { selectCurrentYear } from '../../../redux/time/timeSlice';
 import { selectLatestTest } from '../../../redux/userData/userDataSelectors';
@@ -17,8 +18,8 @@ import { HomeMenu } from './HomeMenu';
 import { NextPlanCard } from './NextPlanCard';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const latestTest = useAppSelector(selectLatestTest);
-  const step = useAppSelector(selectPlanStep);
+  const latestTest = useFocusedSelector(selectLatestTest);
+  const step = useFocusedSelector(selectPlanStep);
   const currentYear = useAppSelector(selectCurrentYear);
 
   function openTestSetup(): void {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { FREE_DAY_COUNT } from '../../../constants/limits';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectPlanStep } from '../../../redux/plan/planSelectors';
 import { selectLocalDate } from '../../../redux/time/timeSlice';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,7 +14,7 @@ import { RetestOverview } from './RetestOverview';
 import { SessionOverview } from './SessionOverview';
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
-  const step = useAppSelector(selectPlanStep);
+  const step = useFocusedSelector(selectPlanStep);
   const localDate = useAppSelector(selectLocalDate);
 
   switch (step?.kind) {
