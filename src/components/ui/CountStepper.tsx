@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_STAND_COUNT } from '../../constants/limits';
 import { SIZES } from '../../constants/theme';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { useCountAnnouncement } from '../../hooks/useCountAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { playCue } from '../../redux/cues/cueThunks';
-import { selectSettings } from '../../redux/userData/userDataSelectors';
 import { formatQuantity } from '../../services/text/quantities';
 import { Numeral } from './Numeral';
 import { StepButton } from './StepButton';
@@ -22,15 +22,15 @@ interface CountStepperProps {
 /** Edits a number of stands, and speaks each new value. */
 export function CountStepper({ count, onChange }: CountStepperProps): ReactElement {
   const dispatch = useAppDispatch();
-  const voiceOn = useAppSelector((state) => selectSettings(state).voiceOn);
   const { cardContentWidth } = useTheme();
   const numeralWidth = cardContentWidth - 2 * SIZES.stepperButton;
+
+  useCountAnnouncement(count);
 
   function changeCount(nextCount: number): void {
     if (nextCount < 0 || nextCount > MAX_STAND_COUNT) return;
     onChange(nextCount);
     dispatch(playCue({ speech: String(nextCount), haptic: 'pulse' }));
-    if (!voiceOn) AccessibilityInfo.announceForAccessibility(String(nextCount));
   }
 
   return (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '../../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useCountAnnouncement } from '../../../hooks/useCountAnnouncement';
 import { useServices } from '../../../hooks/useServices';
 import { useTapHandlers } from '../../../hooks/useTapHandlers';
 import { useTheme } from '../../../hooks/useTheme';
@@ -19,9 +20,16 @@ const CAPTIONS: Record<CountingMode, string> = {
   sensorLost: 'The phone cannot count. Tap here each time.',
 };
 
+/** The only component that a tap renders again. */
+function CountNumeral({ size }: { size: number }): ReactElement {
+  const count = useAppSelector(selectRunCount);
+  useCountAnnouncement(count);
+  return <Numeral value={count} size={size} color="onHero" />;
+}
+
 export function CountButton({ countingMode }: { countingMode: CountingMode }): ReactElement {
   const dispatch = useAppDispatch();
-  const count = useAppSelector(selectRunCount);
+
   const { accessibility } = useServices();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -39,7 +47,7 @@ export function CountButton({ countingMode }: { countingMode: CountingMode }): R
       ref={buttonRef}
       role="button"
       aria-label={isSensorCounting ? CAPTIONS.sensor : 'Count one stand'}
-      accessibilityValue={{ text: `${count} so far` }}
+
       disabled={isSensorCounting}
       {...tapHandlers}
       style={({ pressed }) => [
@@ -50,7 +58,7 @@ export function CountButton({ countingMode }: { countingMode: CountingMode }): R
         },
       ]}
     >
-      <Numeral value={count} size={numeralSize} color="onHero" />
+      <CountNumeral size={numeralSize} />
       <Text variant="button" color="onHero" align="center">
         {CAPTIONS[countingMode]}
       </Text>
