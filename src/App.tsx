@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { StartupGate } from './components/app/StartupGate';
 import { ThemeProvider } from './components/app/ThemeProvider';
 import { PressFilterContext } from './hooks/useRepeatedPressFilter';
@@ -27,9 +26,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <SafeAreaProvider>
             <ThemeProvider>
               <StatusBar style="auto" />
-              <ErrorBoundary>
-                <StartupGate />
-              </ErrorBoundary>
+              <StartupGate />
             </ThemeProvider>
           </SafeAreaProvider>
         </PressFilterContext>

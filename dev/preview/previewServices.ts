@@ -10,6 +10,7 @@ export function createPreviewServices(): Partial<Services> {
     accessibility: {
       getFontScale: () => fontScale,
       subscribeToFontScale: () => () => {},
+      announce: () => {},
       focusView: (view) => (view as HTMLElement).focus(),
     },
     files: createBrowserFiles(),

@@ -7,7 +7,7 @@ interface LeaveConfirmation {
   cancelLeave(): void;
 }
 
-/** While `isEnabled`, holds back any navigation that removes the screen until it is confirmed. */
+/** While `isEnabled`, blocks any navigation that removes the screen until it is confirmed. */
 export function useLeaveConfirmation(isEnabled: boolean): LeaveConfirmation {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);

@@ -62,6 +62,8 @@ export interface AccessibilityService {
   subscribeToFontScale(listener: () => void): Unsubscribe;
   /** Moves screen-reader focus to `view`, the ref value of a mounted host component. */
   focusView(view: object): void;
+  /** Has the screen reader, if one is on, read `text`. */
+  announce(text: string): void;
 }
 
 export interface LinkService {

@@ -1,4 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createSampleData } from '../../dev/sampleData';
 import { activateWithScreenReader } from '../support/gestures';
@@ -114,20 +115,29 @@ test('screen-reader focus moves to the button once, at "Go"', async () => {
   expect(device.accessibility.focusView).toHaveBeenCalledTimes(1);
 });
 
-test('with the voice off, the screen reader announces each count', async () => {
-  await renderApp({ data: createSampleData({}, { voiceOn: false }) });
+test('with the voice off, the screen reader announces the countdown and each count', async () => {
+  const { accessibility } = await renderApp({ data: createSampleData({}, { voiceOn: false }) });
   await startTest();
-  AccessibilityInfo.announceForAccessibility.mockClear();
 
   await tapCountButton(2);
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['1'], ['2']]);
+  expect(accessibility.announce.mock.calls.flat()).toEqual(['3', '2', '1', 'Go', '1', '2']);
 });
 
-test('with the voice on, the screen reader does not repeat the count', async () => {
-  AccessibilityInfo.announceForAccessibility.mockClear();
-
+test('with the voice on, the screen reader does not repeat it', async () => {
   await tapCountButton(2);
 
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  expect(device.accessibility.announce).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['on the button counts', 0.8, 1],
+  ['on the header does not count', 0.1, 0],
+])('with a thumb on the header, a finger %s', async (_description, heightFraction, count) => {
+  const pageY = Dimensions.get('window').height * heightFraction;
+
+  // Android delivers every finger of a gesture to the view under the first one.
+  fireEvent(screen.getByRole('timer'), 'touchStart', { nativeEvent: { pageY } });
+
+  expectCount(count);
 });

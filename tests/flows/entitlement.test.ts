@@ -190,3 +190,9 @@ test('Home, the test and days 1 to 3 work while the store never answers', async 
 
   expect(getHeading('Day 3 is done')).toBeOnTheScreen();
 });
+
+test('Home asks a subscriber with an expired cache to connect, not to subscribe', async () => {
+  await renderSubscriber('unreachable', 8 * DAY_MS);
+
+  expect(screen.getByText('Connect to the internet first')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createPlanData } from '../../dev/scenarioData';
 import { DAY_MS } from '../../src/constants/durations';
 import { RECOVERY_KEY_PREFIX, USER_DATA_KEY } from '../../src/constants/storageKeys';
+import * as dates from '../../src/services/text/dates';
 import { serializeDocument } from '../../src/services/userData/document';
 import { readStoredData } from '../support/deviceQueries';
 import { press } from '../support/gestures';
@@ -183,4 +184,17 @@ describe('a screen that throws', () => {
 
     expect(screen.getByText('2 of 30 days done — 7%')).toBeOnTheScreen();
   });
+});
+
+test('a render error at launch does not leave the splash screen up', async () => {
+  console.error.mockImplementation(() => {});
+  jest.spyOn(dates, 'formatRecentDate').mockImplementation(() => {
+    throw new Error('Simulated render error');
+  });
+
+  const device = await renderApp({ data: DATA });
+  dates.formatRecentDate.mockRestore();
+
+  expect(getHeading('Something went wrong')).toBeOnTheScreen();
+  expect(device.application.hideSplashScreen).toHaveBeenCalled();
 });

@@ -88,7 +88,7 @@ describe('replacing a plan', () => {
   test('asks first, and "Keep my plan" changes nothing', async () => {
     const device = await requestReplacement();
 
-    expect(screen.getByText(/It will end at 5 of 30 days done/)).toBeOnTheScreen();
+    expect(screen.getByText(/It will end now/)).toBeOnTheScreen();
     await press('Keep my plan');
 
     expect(readStoredData(device).plans).toMatchObject([{ status: 'active' }]);

@@ -91,7 +91,7 @@ test('the link after Save adds a profile, and the comparison then appears', asyn
   await completeTest(10);
   await press('Save');
 
-  await press('Add your age to compare with others', 'link');
+  await press('Add your age and sex to compare', 'link');
   await saveProfile('1961');
 
   expect(screen.getByText('Below the reference (11)')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ test('a profile added from a test fills in each test by its own year', async () 
   await press('History');
   await press('10 stands. March 9');
 
-  await press('Add your age to compare with others', 'link');
+  await press('Add your age and sex to compare', 'link');
   await saveProfile('1961');
 
   expect(readSnapshots(device)).toEqual([

@@ -247,7 +247,7 @@ test('a test saved during a plan leaves the plan as it is', async () => {
 
   await press('Save');
 
-  expect(getHeading('Your plan carries on')).toBeOnTheScreen();
+  expect(getHeading('Your plan continues')).toBeOnTheScreen();
   expect(readStoredData(device).plans).toEqual(data.plans);
 });
 

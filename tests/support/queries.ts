@@ -24,7 +24,7 @@ export function queryHeading(name) {
 
 /** A figure with its unit, such as "12 stands". */
 export function getSummary(name) {
-  return screen.getByRole('summary', { name });
+  return screen.getByLabelText(name);
 }
 
 /** Any part of the reference area. */

@@ -20,7 +20,7 @@ export function getStopScreen() {
 }
 
 export async function openTestSetup() {
-  await press(/^Take the (30-second test|test again|retest)$/);
+  await press(/^Take (the 30-second test|the test again|the retest|a practice test)$/);
 }
 
 /** From Home or the day 30 screen to "Go" of a manually counted test. */

@@ -59,6 +59,7 @@ export function createTestDevice(overrides = {}) {
       getFontScale: () => 1,
       subscribeToFontScale: () => () => {},
       focusView: jest.fn(),
+      announce: jest.fn(),
     },
     application: { version: '1.0.0', createUuid: createSampleId, hideSplashScreen: jest.fn() },
     billing: createFakeBilling(),

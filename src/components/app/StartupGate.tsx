@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectLoadStatus } from '../../redux/persistence/persistenceSlice';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { LoadFailureScreen } from '../screens/Problem/LoadFailureScreen';
+import { ErrorBoundary } from './ErrorBoundary';
 
 /** Keeps the splash screen up until the fonts and the stored data have loaded. */
 export function StartupGate(): ReactElement | null {
@@ -19,5 +20,10 @@ export function StartupGate(): ReactElement | null {
   }, [application, isLoading]);
 
   if (isLoading) return null;
-  return loadStatus === 'ready' ? <RootNavigator /> : <LoadFailureScreen failure={loadStatus} />;
+  // Inside this component, so that the splash screen also hides after a render error.
+  return (
+    <ErrorBoundary>
+      {loadStatus === 'ready' ? <RootNavigator /> : <LoadFailureScreen failure={loadStatus} />}
+    </ErrorBoundary>
+  );
 }

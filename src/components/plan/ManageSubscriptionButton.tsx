@@ -6,7 +6,7 @@ import { TaskButton } from '../ui/TaskButton';
 export const MANAGE_SUBSCRIPTION_FAILURE = {
   title: 'The page could not be opened',
   message:
-    'Open the App Store or Google Play and press your picture. Your subscription is listed there.',
+    'Open the App Store or Google Play and press the round account button at the top. Your subscription is listed there.',
 };
 
 export function ManageSubscriptionButton(): ReactElement {

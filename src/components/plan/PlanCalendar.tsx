@@ -65,7 +65,7 @@ export function PlanCalendar({ plan, marksNextDay = false }: PlanCalendarProps):
         ))}
       </View>
       {plan.days.some((day) => day.status === 'partial') && (
-        <Text color="secondaryText">A ring is a day partly done. It counts as half a day.</Text>
+        <Text color="secondaryText">A circled day was partly done. It counts as half a day.</Text>
       )}
     </Card>
   );

@@ -18,7 +18,9 @@ export function SavedTestReference({ test }: { test: TestResult }): ReactElement
   const isComparable = test.completedFullTime && !test.usedHands;
   return (
     <TextLink
-      label={isComparable ? 'Add your age to compare with others' : 'Add your age for future tests'}
+      label={
+        isComparable ? 'Add your age and sex to compare' : 'Add your age and sex for future tests'
+      }
       onPress={() => navigation.navigate('Profile')}
     />
   );

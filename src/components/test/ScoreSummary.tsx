@@ -21,7 +21,7 @@ export function ScoreSummary({
   return (
     <View
       accessible
-      role="summary"
+
       aria-label={[`${test.count} ${unit}`, caption, ...conditions].join('. ')}
     >
       <Row leading={<Numeral value={test.count} size={64} />}>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_STAND_COUNT } from '../../constants/limits';
 import { SIZES } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useCountAnnouncement } from '../../hooks/useCountAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { playCue } from '../../redux/cues/cueThunks';
 import { formatQuantity } from '../../services/text/quantities';
@@ -25,8 +24,6 @@ export function CountStepper({ count, onChange }: CountStepperProps): ReactEleme
   const { cardContentWidth } = useTheme();
   const numeralWidth = cardContentWidth - 2 * SIZES.stepperButton;
 
-  useCountAnnouncement(count);
-
   function changeCount(nextCount: number): void {
     if (nextCount < 0 || nextCount > MAX_STAND_COUNT) return;
     onChange(nextCount);
@@ -41,7 +38,7 @@ export function CountStepper({ count, onChange }: CountStepperProps): ReactEleme
         isDisabled={count === 0}
         onStep={() => changeCount(count - 1)}
       />
-      <View accessible role="summary" aria-label={formatQuantity(count, 'stand')}>
+      <View accessible aria-label={formatQuantity(count, 'stand')}>
         <Numeral
           value={count}
           size={Math.min(MAX_NUMERAL_SIZE, Math.floor(numeralWidth / TWO_DIGIT_WIDTH_EM))}

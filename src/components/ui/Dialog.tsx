@@ -35,7 +35,11 @@ export function Dialog({ title, message, children, onDismiss }: DialogProps): Re
           backgroundColor: colors.scrim,
         }}
       >
-        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Card style={{ width: contentWidth, borderColor: colors.outline }}>
             <Text variant="heading" isHeading>
               {title}

@@ -21,7 +21,7 @@ interface ScreenProps {
   headerAction?: ButtonProps;
   primaryAction?: ButtonProps;
   secondaryActions?: ReactNode;
-  /** An offer never pins its primary action alone, which would hide the terms and the way out. */
+  /** An offer never pins its primary action alone, which would hide the terms and the decline button. */
   isOffer?: boolean;
   isCentered?: boolean;
   /** A change scrolls back to the top, where the new step or message is. */
@@ -82,12 +82,14 @@ export function Screen({
           {!pinsSecondary && secondaryActions}
         </View>
       </ScrollView>
-      {pinsPrimary && primaryButton && (
-        <ScreenFooter hasContentBelow={hasContentBelow}>
-          {primaryButton}
-          {pinsSecondary && secondaryActions}
-        </ScreenFooter>
-      )}
+      <ScreenFooter hasContentBelow={hasContentBelow}>
+        {pinsPrimary && primaryButton && (
+          <>
+            {primaryButton}
+            {pinsSecondary && secondaryActions}
+          </>
+        )}
+      </ScreenFooter>
     </ScreenFrame>
   );
 }

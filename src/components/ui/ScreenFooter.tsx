@@ -23,23 +23,27 @@ export function ScreenFooter({ children, hasContentBelow }: ScreenFooterProps): 
         <View
           style={[
             styles.arrow,
-            { borderColor: colors.outline, backgroundColor: colors.background },
+            {
+              top: children ? -17 : -27,
+              borderColor: colors.outline,
+              backgroundColor: colors.background,
+            },
           ]}
         >
           <Icon name="chevron-down" size={22} />
         </View>
       )}
-      <View style={[styles.actions, { width: contentWidth }]}>{children}</View>
+      {children ? <View style={[styles.actions, { width: contentWidth }]}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', paddingTop: 14, paddingBottom: 12, borderTopWidth: 1 },
-  actions: { gap: 12 },
+  footer: { alignItems: 'center', borderTopWidth: 1 },
+  actions: { gap: 12, paddingTop: 14, paddingBottom: 12 },
   arrow: {
     position: 'absolute',
-    top: -17,
+
     width: 52,
     height: 26,
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 
 const MESSAGES: Record<WriteFailure, string> = {
-  writeFailed: 'Your phone may be full. Keep the app open, free some space, then press Retry.',
+  writeFailed: 'Your phone may be full. Keep the app open, free up some space, then press Retry.',
   storageLimit:
     'Upstanding holds as much as it can. Save a backup in Settings, then delete the first test of an old plan in History.',
 };

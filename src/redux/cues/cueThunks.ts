@@ -18,13 +18,15 @@ async function ignoreFailure(operation: () => Promise<void>): Promise<void> {
 
 /** Plays the parts of `cue` that the settings allow. The tone has no setting. */
 export function playCue(cue: Cue): AppThunk {
-  return (_dispatch, getState, { haptics, speech, tone }) => {
+  return (_dispatch, getState, { accessibility, haptics, speech, tone }) => {
     const { voiceOn, hapticsOn } = selectSettings(getState());
     const text = cue.speech;
     if (cue.hasTone) void ignoreFailure(() => tone.play());
     if (hapticsOn && cue.haptic === 'pulse') void ignoreFailure(() => haptics.playPulse());
     if (hapticsOn && cue.haptic === 'alert') void ignoreFailure(() => haptics.playAlert());
     if (voiceOn && text) void ignoreFailure(() => speech.speak(text));
+    // Screen-reader users often turn the voice off, to avoid hearing two at once.
+    if (!voiceOn && text) accessibility.announce(text);
   };
 }
 

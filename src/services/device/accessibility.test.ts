@@ -34,3 +34,9 @@ test('moves screen-reader focus to the view', () => {
 
   expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
 });
+
+test('passes an announcement to the screen reader', () => {
+  accessibility.announce('Go');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Go');
+});

@@ -11,6 +11,8 @@ export function createDeviceAccessibility(): AccessibilityService {
       return () => subscription.remove();
     },
 
+    announce: (text) => AccessibilityInfo.announceForAccessibility(text),
+
     focusView(view) {
       AccessibilityInfo.sendAccessibilityEvent(view as HostInstance, 'focus');
     },

@@ -15,7 +15,7 @@ export interface PressFilter {
 
 /**
  * A tremor can press twice, and the second press lands on whichever button has replaced the first.
- * The filter therefore spans all screens. A screen-reader activation has no position and passes.
+ * The filter therefore spans all screens. A TalkBack activation has no position and passes.
  */
 export function createPressFilter(clock: ClockService): PressFilter {
   let lastPress: (PressPosition & { timeMs: number }) | null = null;

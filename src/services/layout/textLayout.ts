@@ -17,7 +17,7 @@ export interface TextLayout {
   contentWidth: number;
   /** The width inside a card's padding. */
   cardContentWidth: number;
-  /** Rows become columns, and decorative icons give way to text. */
+  /** Rows become columns, and decorative icons are hidden. */
   isStacked: boolean;
   /** Which of a screen's actions stay fixed at the bottom; the others scroll with the content. */
   pinnedActions: 'all' | 'primary' | 'none';

@@ -5,6 +5,7 @@ import {
   type EntitlementCache,
 } from '../entitlement/entitlement';
 import { findActivePlan, getNextDayNumber, isDateRecorded } from '../plan/schedule';
+import { sumStands } from '../plan/session';
 import { addDays, parseLocalDate } from '../time/localDate';
 import type { ScheduledReminder } from '../types';
 import type { UserData } from '../userData/schema';
@@ -21,7 +22,7 @@ export function calculateReminders(
   if (!settings.reminderOn || !plan) return [];
 
   // An unfinished session with stands is recorded for its own date, which advances the plan.
-  const hasUnrecordedStands = sessionDraft?.repsDone.some((standCount) => standCount > 0) ?? false;
+  const hasUnrecordedStands = sumStands(sessionDraft?.repsDone ?? []) > 0;
   const dayNumber = getNextDayNumber(plan) + (hasUnrecordedStands ? 1 : 0);
   const horizonMs = now.wallTimeMs + REMINDER_HORIZON_DAYS * DAY_MS;
 

@@ -14,7 +14,7 @@ export const BACKUP_PROBLEM_MESSAGES: Record<BackupProblem, string> = {
   invalid: `Some details in this backup are missing or damaged. ${TRY_ANOTHER}`,
   tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large to be an Upstanding backup. Please choose another file.`,
   readFailed: 'This file could not be opened. Save it to your phone first, then try again.',
-  writeFailed: 'The backup could not be saved on this phone. Free some space, then try again.',
+  writeFailed: 'The backup could not be saved on this phone. Free up some space, then try again.',
   storageLimit: `This backup holds more than Upstanding can store. ${TRY_ANOTHER}`,
   duplicateId: `This backup lists the same test or plan twice. ${TRY_ANOTHER}`,
   missingBaseline: `This backup has a plan without its first test. ${TRY_ANOTHER}`,

@@ -1,4 +1,4 @@
-import { REST_WARNING_SEC } from '../../constants/durations';
+import { LEAD_IN_SEC, REST_WARNING_SEC } from '../../constants/durations';
 import type { PlanDay, ResultDraft, SessionDraft } from '../userData/schema';
 import { describeDayOutcome, SUPPORT_TEXT } from './planText';
 import { formatQuantity } from './quantities';
@@ -10,7 +10,7 @@ const SAFETY_REMINDER = 'Stop if you feel pain or dizziness.';
 
 export const SPOKEN_TEXT = {
   manualInstructions: `${MOVEMENT_INSTRUCTIONS} A helper can tap the screen for each stand. On your own, count aloud, and enter the number at the end. ${SAFETY_REMINDER}`,
-  sensorInstructions: `${MOVEMENT_INSTRUCTIONS} After you press start, you have ten seconds to put the phone in a front pocket, or hold it flat to your chest. Leave the screen on. ${SAFETY_REMINDER}`,
+  sensorInstructions: `${MOVEMENT_INSTRUCTIONS} After you press start, you have ${LEAD_IN_SEC} seconds to put the phone in a front pocket, or hold it flat to your chest. Leave the screen on. ${SAFETY_REMINDER}`,
   leadIn: 'Put the phone in your front pocket, or hold it to your chest. Then sit still.',
   go: 'Go',
   sensorLost: 'The phone cannot count. Count aloud, or tap the screen.',

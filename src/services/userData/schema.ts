@@ -64,7 +64,7 @@ const prescriptionSchema = z.object({
   support: z.enum(['chair_hold', 'thighs', 'arms_crossed']),
 });
 
-const workoutShape = {
+const sessionShape = {
   ...prescriptionSchema.shape,
   dayNumber: createIntegerSchema(1, PLAN_DAY_COUNT),
   /** The stands of each confirmed set. */
@@ -72,7 +72,7 @@ const workoutShape = {
 };
 
 const planDaySchema = z.object({
-  ...workoutShape,
+  ...sessionShape,
   status: z.enum(['done', 'partial']),
   completedAt: timestamp,
   /** The local date on which the session started. */
@@ -80,7 +80,7 @@ const planDaySchema = z.object({
 });
 
 const sessionDraftSchema = z.object({
-  ...workoutShape,
+  ...sessionShape,
   planId: uuid,
   startedOn: localDate,
   lastActiveAt: timestamp,

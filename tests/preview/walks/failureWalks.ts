@@ -47,7 +47,7 @@ export const FAILURE_WALKS = [
       await press('OK');
       await press('Back');
       await press(/^Manage subscription/);
-      await inspectState('manage-subscription-failed', 'press your picture');
+      await inspectState('manage-subscription-failed', 'round account button');
       await press('OK');
       await press('Delete all data');
       await press('Delete everything');

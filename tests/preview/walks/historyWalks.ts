@@ -4,7 +4,7 @@ export const HISTORY_WALKS = [
     async run({ press, inspectState }) {
       await inspectState('home-labelled-test', 'Counted by phone, then corrected');
       await press('History');
-      await inspectState('history-varied', 'A ring is a day partly done');
+      await inspectState('history-varied', 'A circled day was partly done');
       await press(/^7 stands\./);
       await inspectState('test-detail', 'Start a plan from this test');
       await press('Delete this test');
@@ -36,7 +36,7 @@ export const HISTORY_WALKS = [
       await press('History');
       await inspectState('history-ten-years', 'Last 12');
       await press('All time');
-      await inspectState('history-all-time', 'middle result');
+      await inspectState('history-all-time', 'typical result');
       await press('Earlier plans');
       await press(/^Started (February|January) \d+\./);
       await inspectState('plan-earlier', 'Retest');

@@ -29,9 +29,7 @@ export function ChartCard({ tests }: { tests: TestResult[] }): ReactElement {
         marksLatest={!showsAllTime}
       />
       {showsAllTime && (
-        <Text color="secondaryText">
-          Each point is the middle result of the full tests around that time.
-        </Text>
+        <Text color="secondaryText">Each point is a typical result from that time.</Text>
       )}
       {hasOlderTests && (
         <SegmentedControl

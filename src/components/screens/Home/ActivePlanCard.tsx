@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectSubscriptionStatus } from '../../../redux/subscription/subscriptionSelectors';
 import type { PlanStep } from '../../../services/plan/schedule';
 import { describeDuration, describeSets } from '../../../services/text/planText';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button } from '../../ui/Button';
 import { PlanProgressCard } from './PlanProgressCard';
 
-function listStepDetails(step: PlanStep): string[] {
+function listStepDetails(step: PlanStep, isUnverified: boolean): string[] {
   switch (step.kind) {
     case 'doneForToday':
       return [`Day ${step.dayNumber} is ready tomorrow`];
     case 'locked':
-      return ['Opens with a subscription'];
+      return [isUnverified ? 'Connect to the internet first' : 'Opens with a subscription'];
     case 'retest':
       return ['Your retest', '30 seconds'];
     case 'session':
@@ -26,13 +28,14 @@ function listStepDetails(step: PlanStep): string[] {
 
 export function ActivePlanCard({ step }: { step: PlanStep }): ReactElement {
   const navigation = useAppNavigation();
+  const isUnverified = useAppSelector(selectSubscriptionStatus) === 'unverified';
   const isDone = step.kind === 'doneForToday';
   return (
     <PlanProgressCard
       plan={step.plan}
       heading={isDone ? 'Done for today' : `Day ${step.dayNumber}`}
       headingVariant={isDone ? 'heading' : 'title'}
-      details={listStepDetails(step)}
+      details={listStepDetails(step, isUnverified)}
     >
       <Button
         label={isDone ? 'See your progress' : 'Today’s session'}

@@ -37,7 +37,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           test={latestTest}
           caption={`Latest test, ${formatRecentDate(latestTest.takenAt, 'long', currentYear)}`}
         />
-        <Button label="Take the test again" variant="outline" onPress={openTestSetup} />
+        <Button
+          label={step?.kind === 'retest' ? 'Take a practice test' : 'Take the test again'}
+          variant="outline"
+          onPress={openTestSetup}
+        />
       </Card>
       <HomeMenu />
     </Screen>

@@ -13,8 +13,8 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
       </Section>
       <Section title="Reports and backups">
         These leave your phone only when you share them, and go only where you choose. They hold
-        your results, year of birth and sex, and anyone with the file can read it. The app’s own
-        copy is removed after an hour, or when the app next starts.
+        your results, year of birth and sex, and anyone with the file can read it. The app removes
+        its own copy when it next starts, or sooner.
       </Section>
       <Section title="Movement">
         The motion sensor is checked when you set up a test, and counts your stands only if you ask

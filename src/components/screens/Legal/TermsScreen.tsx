@@ -20,8 +20,8 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>): ReactElement 
         next payment, cancel at least 24 hours before it is due.
       </Section>
       <Section title="How to cancel">
-        Open Settings and press Manage subscription. You keep access until the end of the time you
-        paid for, and your results stay. Deleting the app or its data does not cancel.
+        In Upstanding, open Settings and press Manage subscription. You keep access until the end of
+        the time you paid for, and your results stay. Deleting the app or its data does not cancel.
       </Section>
       <Section title="Refunds">
         Apple or Google handles payments and refunds, under its own terms.

@@ -76,12 +76,12 @@ export function Paywall({
         <Notice
           tone="warning"
           title="Prices unavailable, try again"
-          message="Check your internet connection."
+          message={idleNotice ? undefined : 'Check your internet connection.'}
         >
           <Button label="Retry" variant="outline" onPress={() => void dispatch(loadPaywall())} />
         </Notice>
       )}
-      {/* A notice takes the room of the introduction, so that the renewal terms stay in view. */}
+      {/* A notice replaces the introduction, so that the renewal terms stay in view. */}
       {!idleNotice && (
         <Text color="secondaryText">{`${introduction} A subscription opens the rest. The test stays free.`}</Text>
       )}

@@ -49,7 +49,7 @@ export function ResultBar({
   return (
     <View
       accessible
-      role="summary"
+
       aria-label={`${label}, ${date}: ${formatQuantity(test.count, 'stand')}`}
       style={styles.column}
     >

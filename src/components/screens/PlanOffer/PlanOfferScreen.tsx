@@ -9,7 +9,7 @@ import { selectSettings, selectTestById } from '../../../redux/userData/userData
 import { settingsChanged } from '../../../redux/userData/userDataSlice';
 import { calculatePrescription, calculateStartLevel } from '../../../services/plan/prescription';
 import { compareWithReference } from '../../../services/reference/reference';
-import { describeProgress, describeSets, SUPPORT_TEXT } from '../../../services/text/planText';
+import { describeSets, SUPPORT_TEXT } from '../../../services/text/planText';
 import { openFromHome } from '../../navigation/openFromHome';
 import type { ScreenProps } from '../../navigation/routes';
 import { FigureCard } from '../../plan/FigureCard';
@@ -29,7 +29,7 @@ export function PlanOfferScreen({
   const dispatch = useAppDispatch();
   const test = useAppSelector((state) => selectTestById(state, testId));
   const activePlan = useAppSelector(selectActivePlan);
-  const isSubscribed = useAppSelector(selectSubscriptionStatus) === 'active';
+  const isSubscribed = useAppSelector(selectSubscriptionStatus) !== 'none';
   const { reminderOffered, reminderOn } = useAppSelector(selectSettings);
   const [isConfirming, setIsConfirming] = useState(false);
   // The result screen showed the comparison, unless the profile is added from here.
@@ -61,7 +61,7 @@ export function PlanOfferScreen({
           Day 1
         </Text>
         <Text color="onIllustration">{describeSets(prescription)}</Text>
-        <Text color="onIllustration">{`${prescription.restSec} seconds’ rest`}</Text>
+        <Text color="onIllustration">{`${prescription.restSec} seconds of rest`}</Text>
         <Text color="onIllustration">{SUPPORT_TEXT[prescription.support].name}</Text>
       </FigureCard>
       <IconPoint icon="calendar">Miss a day and the plan simply waits for you.</IconPoint>
@@ -69,10 +69,10 @@ export function PlanOfferScreen({
         {`Days 1 to ${FREE_DAY_COUNT} are free. ${isSubscribed ? 'Your subscription covers the rest.' : 'The rest needs a subscription.'}`}
       </IconPoint>
       {isNewResult && !wasReferenceShown && <SavedTestReference test={test} />}
-      {isConfirming && activePlan && (
+      {isConfirming && (
         <ConfirmDialog
           title="Replace your current plan?"
-          message={`It will end at ${describeProgress(activePlan.days)}. The days you did stay in History.`}
+          message="It will end now. The days you did stay in History."
           confirmLabel="Start the new plan"
           cancelLabel="Keep my plan"
           onConfirm={handleStart}

@@ -65,7 +65,7 @@ export function LoadFailureScreen({ failure }: { failure: LoadFailure }): ReactE
       <TaskFailureDialog
         task={reset}
         title="Could not start again"
-        message="Your phone may be full. Free some space, then try again."
+        message="Your phone may be full. Free up some space, then try again."
       />
       {isConfirming && (
         <ConfirmDialog

@@ -28,7 +28,7 @@ export function ReminderOfferScreen({ navigation }: ScreenProps<'ReminderOffer'>
     >
       {reminder.isBlocked && <PermissionNotice />}
       <Text color="secondaryText">
-        One gentle note a day, at the time you choose. You can change it in Settings.
+        One gentle reminder a day, at the time you choose. You can change it in Settings.
       </Text>
       <ReminderTimeCard />
     </Screen>

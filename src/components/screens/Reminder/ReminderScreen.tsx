@@ -24,7 +24,7 @@ export function ReminderScreen({ navigation }: ScreenProps<'Reminder'>): ReactEl
       {reminder.isBlocked && <PermissionNotice />}
       <ReminderTimeCard />
       <Text color="secondaryText">
-        {`You get one note a day, only when a plan day is waiting. They stop if you do not open the app for ${REMINDER_HORIZON_DAYS} days.`}
+        {`You get one reminder a day, only when a plan day is waiting. They stop if you do not open the app for ${REMINDER_HORIZON_DAYS} days.`}
       </Text>
     </Screen>
   );

@@ -35,7 +35,7 @@ export function LeaveSessionDialog({ session, ...handlers }: SessionDialogProps)
     <ConfirmDialog
       {...handlers}
       title="Leave for now?"
-      message={`${describeConfirmedSets(session)} Nothing is lost, and you can carry on later today.`}
+      message={`${describeConfirmedSets(session)} You can finish later today. If not, it counts as half a day.`}
       confirmLabel="Yes, leave"
       cancelLabel="Keep going"
     />

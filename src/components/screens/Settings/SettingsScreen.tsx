@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const dispatch = useAppDispatch();
   const { application, links } = useServices();
   const settings = useAppSelector(selectSettings);
-  const isSubscribed = useAppSelector(selectSubscriptionStatus) === 'active';
+  const isSubscribed = useAppSelector(selectSubscriptionStatus) !== 'none';
   const reminder = useReminderSwitch();
   const manageSubscription = useAsyncTask();
   const reminderDetail = reminder.isOn

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES } from '../../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useCountAnnouncement } from '../../../hooks/useCountAnnouncement';
 import { useServices } from '../../../hooks/useServices';
 import { useTapHandlers } from '../../../hooks/useTapHandlers';
 import { useTheme } from '../../../hooks/useTheme';
@@ -23,7 +22,6 @@ const CAPTIONS: Record<CountingMode, string> = {
 /** The only component that a tap renders again. */
 function CountNumeral({ size }: { size: number }): ReactElement {
   const count = useAppSelector(selectRunCount);
-  useCountAnnouncement(count);
   return <Numeral value={count} size={size} color="onHero" />;
 }
 

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useTheme } from '../../../hooks/useTheme';
@@ -7,21 +7,17 @@ import { extendStopScreen } from '../../../redux/testRun/testRunThunks';
 import { Icon } from '../../ui/Icon';
 import { Numeral } from '../../ui/Numeral';
 
-const MESSAGE = 'Stop. Sit down.';
-
 /** Absorbs late taps, which would otherwise land on Save or Discard. */
 export function StopView(): ReactElement {
   const dispatch = useAppDispatch();
   const { colors, contentWidth } = useTheme();
   const size = Math.floor(contentWidth / 4.8);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(MESSAGE), []);
-
   return (
     <View
       accessible
       role="alert"
-      aria-label={MESSAGE}
+      aria-label="Stop. Sit down."
       onTouchStart={() => dispatch(extendStopScreen())}
       style={[styles.screen, { backgroundColor: colors.accent }]}
     >

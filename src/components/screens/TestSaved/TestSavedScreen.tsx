@@ -33,7 +33,7 @@ export function TestSavedScreen({
     >
       <SaveStatus count={test.count} />
       <Text variant="title">
-        {wasRetestAttempt ? 'Day 30 will wait for you' : 'Your plan carries on'}
+        {wasRetestAttempt ? 'Day 30 will wait for you' : 'Your plan continues'}
       </Text>
       <Text color="secondaryText">
         {wasRetestAttempt

@@ -77,7 +77,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
       <Text color="secondaryText">
         {usesSensor
           ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
-          : 'Crossed arms cannot tap. On your own? Count aloud and enter the number at the end.'}
+          : 'With your arms crossed, you cannot tap. On your own? Count aloud and enter the number at the end.'}
       </Text>
       <Text color="secondaryText">
         The best chair has no arms, and a seat about 17&nbsp;inches (43&nbsp;cm) high. Press Listen

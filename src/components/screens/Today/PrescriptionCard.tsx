@@ -20,7 +20,7 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
         <View
           key={unit}
           accessible
-          role="summary"
+
           aria-label={`${value} ${unit}`}
           style={isStacked ? styles.stackedFigure : styles.figure}
         >
