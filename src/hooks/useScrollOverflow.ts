@@ -12,16 +12,16 @@ interface ScrollOverflow {
 export function useScrollOverflow(): ScrollOverflow {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [isAtEnd, setIsAtEnd] = useState(false);
-  const maxOffset = contentHeight - viewportHeight - MIN_HIDDEN_HEIGHT;
+  const [offset, setOffset] = useState(0);
+  const hiddenHeight = contentHeight - viewportHeight - offset;
 
   return {
-    hasContentBelow: viewportHeight > 0 && maxOffset > 0 && !isAtEnd,
+    hasContentBelow: viewportHeight > 0 && hiddenHeight > MIN_HIDDEN_HEIGHT,
     scrollViewProps: {
       scrollEventThrottle: 50,
       onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),
-      onScroll: (event) => setIsAtEnd(event.nativeEvent.contentOffset.y > Math.max(0, maxOffset)),
+      onScroll: (event) => setOffset(Math.max(0, event.nativeEvent.contentOffset.y)),
     },
   };
 }

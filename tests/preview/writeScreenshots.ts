@@ -8,10 +8,12 @@ import { runWalk } from './runWalk';
 import { TEXT_SIZES } from './variants';
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'screenshots');
+/** React Native for Web reports the final scroll offset after this delay. */
+const SCROLL_END_MS = 100;
 
 /** Scrolls the front scroll view to `fraction` of its range. Returns false when nothing scrolls. */
-function scrollScreen(page, fraction) {
-  return page.evaluate((scrollFraction) => {
+async function scrollScreen(page, fraction) {
+  const isScrollable = await page.evaluate((scrollFraction) => {
     const root = document.querySelector('[aria-modal=true]') ?? document.body;
     const scrollView = [...root.querySelectorAll('div')].find(
       (element) =>
@@ -21,6 +23,11 @@ function scrollScreen(page, fraction) {
     if (scrollView) scrollView.scrollTop = scrollFraction * scrollView.scrollHeight;
     return scrollView !== undefined;
   }, fraction);
+  if (isScrollable) {
+    await page.evaluate('waitForFrame()');
+    await page.clock.runFor(SCROLL_END_MS);
+  }
+  return isScrollable;
 }
 
 async function writeScreenshots(page, { stateName, variantName }) {

@@ -10,7 +10,7 @@ import { ChairStandFigure } from './ChairStandFigure';
 import { POSE } from './figurePoses';
 
 const PLACEMENTS = [
-  { caption: 'Front pants pocket (best)', transform: 'translate(116 171) rotate(97)' },
+  { caption: 'Phone in front pocket (best)', transform: 'translate(116 171) rotate(97)' },
   { caption: 'Or held flat to your chest', transform: 'translate(110 122) rotate(4)' },
 ];
 

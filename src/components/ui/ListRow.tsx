@@ -27,7 +27,7 @@ export function ListRow({
   control,
   ...touchableProps
 }: ListRowProps): ReactElement {
-  const { isStacked } = useTheme();
+  const { hasRoomForChevron, isStacked } = useTheme();
   return (
     <Touchable
       {...touchableProps}
@@ -41,7 +41,7 @@ export function ListRow({
         </Text>
         {detail ? <Text color="secondaryText">{detail}</Text> : null}
       </View>
-      {control ?? (!isStacked && <Icon name="chevron-forward" color="outline" />)}
+      {control ?? (hasRoomForChevron && <Icon name="chevron-forward" color="outline" />)}
     </Touchable>
   );
 }

@@ -4,6 +4,7 @@ import { SIZES, TEXT_VARIANTS, type TextVariant } from '../../constants/theme';
 const LONGEST_WORD_EM = 6.2;
 /** With less room than this, two items side by side would break their words. */
 const MIN_ROW_WIDTH_EM = 11;
+const MIN_CHEVRON_ROW_WIDTH_EM = 8;
 const MIN_LINE_COUNT_TO_PIN_ALL = 23;
 const MIN_LINE_COUNT_TO_PIN_PRIMARY = 14;
 
@@ -19,6 +20,8 @@ export interface TextLayout {
   cardContentWidth: number;
   /** Rows become columns, and decorative icons are hidden. */
   isStacked: boolean;
+  /** The longest word still fits beside a list row's chevron. */
+  hasRoomForChevron: boolean;
   /** Which of a screen's actions stay fixed at the bottom; the others scroll with the content. */
   pinnedActions: 'all' | 'primary' | 'none';
   text: Record<TextVariant, TextMetrics>;
@@ -56,6 +59,7 @@ export function calculateTextLayout(
     contentWidth,
     cardContentWidth,
     isStacked: cardContentWidth / body.fontSize < MIN_ROW_WIDTH_EM,
+    hasRoomForChevron: cardContentWidth / body.fontSize >= MIN_CHEVRON_ROW_WIDTH_EM,
     pinnedActions: getPinnedActions(window.height / body.lineHeight),
     text: {
       title: scaleVariant('title'),

@@ -73,7 +73,7 @@ export const TEST_WALKS = [
     scenario: 'sensor',
     async run({ press, inspectState, advanceSeconds }) {
       await press('Take the 30-second test');
-      await inspectState('sensor-setup', 'Front pants pocket');
+      await inspectState('sensor-setup', 'Phone in front pocket');
       await press('Start');
       await inspectState('sensor-lead-in', 'Put the phone in place');
       await advanceSeconds(25);
