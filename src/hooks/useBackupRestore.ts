@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { replaceUserData } from '../redux/persistence/persistenceThunks';
 import { pickBackup } from '../redux/sharing/sharingThunks';
 import type { BackupProblem } from '../services/backup/backupFile';
+import { waitForPaint } from '../services/time/waitForPaint';
 import type { UserDataDocument } from '../services/userData/document';
 import { useAppDispatch } from './useAppStore';
 
@@ -34,8 +35,7 @@ export function useBackupRestore(): BackupRestore {
     async confirmRestore() {
       if (state.status !== 'confirming') return;
       setState({ status: 'writing' });
-      // Lets the spinner show before a large backup is serialized.
-      await new Promise(requestAnimationFrame);
+      await waitForPaint();
       const result = await dispatch(replaceUserData(state.document.data));
       setState(
         result === 'saved' ? { status: 'restored' } : { status: 'refused', problem: result },
