@@ -11,7 +11,7 @@ import { getControl, getHeading } from '../support/queries';
 import { reinstallApp, renderApp } from '../support/renderApp';
 import { createSubscribedDevice } from '../support/subscriptionFixtures';
 import { createTestDevice } from '../support/testDevice';
-import { TODAY, toWallTimeMs, YESTERDAY } from '../support/time';
+import { advanceTime, TODAY, toWallTimeMs, YESTERDAY } from '../support/time';
 
 const CURRENT_DATA = createPlanData(TODAY, 2);
 const BACKUP_DATA = createMidPlanData(TODAY);
@@ -37,6 +37,12 @@ function expectRefusal(device, cause) {
   expect(screen.getByText('Nothing was changed')).toBeOnTheScreen();
   expect(screen.getByText(cause)).toBeOnTheScreen();
   expect(readStoredData(device)).toEqual(CURRENT_DATA);
+}
+
+/** The write starts one frame after the press, once the spinner shows. */
+async function confirmRestore() {
+  await press('Yes, restore');
+  await advanceTime(50);
 }
 
 describe('saving', () => {
@@ -77,7 +83,7 @@ describe('restoring', () => {
     await press('I understand');
     await press('New phone? Restore a backup', 'link');
     await chooseFile(device, device.files.shareJson.mock.lastCall[1]);
-    await press('Yes, restore');
+    await confirmRestore();
     await press('Back to Home');
 
     expect(screen.getByText('2 of 30 days done — 7%')).toBeOnTheScreen();
@@ -116,7 +122,7 @@ describe('restoring', () => {
     device.billing.setConnection('unreachable');
     await chooseFile(device, BACKUP_TEXT);
 
-    await press('Yes, restore');
+    await confirmRestore();
     await press('Back to Home');
     await openToday();
 
@@ -129,7 +135,7 @@ describe('restoring', () => {
     const indentedText = JSON.stringify(JSON.parse(BACKUP_TEXT), null, 2);
 
     await chooseFile(device, `\uFEFF${indentedText.replaceAll('\n', '\r\n')}`);
-    await press('Yes, restore');
+    await confirmRestore();
 
     expect(readStoredData(device)).toEqual(BACKUP_DATA);
   });
@@ -139,7 +145,7 @@ describe('restoring', () => {
     await chooseFile(device, BACKUP_TEXT);
     device.storage.isWriteFailing = true;
 
-    await press('Yes, restore');
+    await confirmRestore();
     expectRefusal(device, /could not be saved on this phone/);
 
     await press('Back');
