@@ -14,7 +14,7 @@ export function createTouchSurface(element) {
   let touches = [];
   let isResponder = false;
 
-  async function emit(handlerName, position) {
+  async function emitTouchEvent(handlerName, position) {
     const event = {
       currentTarget: responder,
       nativeEvent: { ...position, touches, changedTouches: [position] },
@@ -28,22 +28,22 @@ export function createTouchSurface(element) {
       touches = [...touches, INSIDE];
       if (!isResponder && element.props.onStartShouldSetResponder?.()) {
         isResponder = true;
-        await emit('onResponderGrant', INSIDE);
+        await emitTouchEvent('onResponderGrant', INSIDE);
       }
-      await emit('onTouchStart', INSIDE);
+      await emitTouchEvent('onTouchStart', INSIDE);
     },
     async slideFinger(destination) {
       touches = [...touches.slice(0, -1), destination === 'inside' ? INSIDE : OUTSIDE];
-      await emit('onResponderMove', touches.at(-1));
+      await emitTouchEvent('onResponderMove', touches.at(-1));
     },
     async liftFinger() {
       const position = touches.at(-1);
       touches = touches.slice(0, -1);
       if (isResponder && touches.length === 0) {
         isResponder = false;
-        await emit('onResponderRelease', position);
+        await emitTouchEvent('onResponderRelease', position);
       }
-      await emit('onTouchEnd', position);
+      await emitTouchEvent('onTouchEnd', position);
     },
   };
 }

@@ -1,6 +1,5 @@
 import { refreshTime } from '../time/timeThunks';
 import type { AppThunk } from '../types';
-import { selectSessionDraft } from '../userData/userDataSelectors';
 import {
   nextSetStarted,
   planStarted,
@@ -17,9 +16,9 @@ export function startPlan(baselineTestId: string): AppThunk {
 }
 
 export function startNextSet(): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch) => {
     const { timestamp } = dispatch(refreshTime());
-    if (selectSessionDraft(getState())) dispatch(nextSetStarted({ timestamp }));
+    dispatch(nextSetStarted({ timestamp }));
   };
 }
 

@@ -38,8 +38,7 @@ export const testReducers = {
       plan.days.push(createRetestDay(draft));
       plan.status = 'finished';
       plan.retestId = test.id;
-      test.kind = 'retest';
-      test.planId = plan.id;
+      Object.assign(test, getPlanLink(test.id, [plan]));
     }
     data.tests.push(test);
     data.resultDraft = null;

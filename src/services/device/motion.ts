@@ -4,7 +4,7 @@ import { MOTION_FIRST_SAMPLE_TIMEOUT_MS, MOTION_SAMPLE_INTERVAL_MS } from '../..
 import type { MotionSample } from '../motion/types';
 import type { MotionService, Unsubscribe } from '../types';
 
-function subscribe(listener: (sample: MotionSample) => void): Unsubscribe {
+function subscribeToSamples(listener: (sample: MotionSample) => void): Unsubscribe {
   Accelerometer.setUpdateInterval(MOTION_SAMPLE_INTERVAL_MS);
   const subscription = Accelerometer.addListener(({ x, y, z, timestamp: timeSec }) => {
     listener({ timeMs: timeSec * 1000, x, y, z });
@@ -15,7 +15,7 @@ function subscribe(listener: (sample: MotionSample) => void): Unsubscribe {
 /** Resolves to whether a sample arrives before the timeout. */
 function waitForSample(): Promise<boolean> {
   return new Promise((resolve) => {
-    const unsubscribe = subscribe(() => finishWaiting(true));
+    const unsubscribe = subscribeToSamples(() => finishWaiting(true));
     const timeoutId = setTimeout(() => finishWaiting(false), MOTION_FIRST_SAMPLE_TIMEOUT_MS);
 
     function finishWaiting(hasSample: boolean): void {
@@ -40,5 +40,5 @@ async function checkAvailability(): Promise<boolean> {
 }
 
 export function createDeviceMotion(): MotionService {
-  return { checkAvailability, subscribe };
+  return { checkAvailability, subscribe: subscribeToSamples };
 }

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { LEAD_IN_SEC } from '../../../constants/durations';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useSensorAvailability } from '../../../hooks/useSensorAvailability';
+import { useIsSensorUnavailable } from '../../../hooks/useIsSensorUnavailable';
 import { prepareCues, speakText, stopSpeech } from '../../../redux/cues/cueThunks';
 import { startTest } from '../../../redux/testRun/testRunThunks';
 import { selectSettings } from '../../../redux/userData/userDataSelectors';
@@ -23,7 +23,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
   const { isRetest } = route.params;
   const dispatch = useAppDispatch();
   const prefersSensor = useAppSelector((state) => selectSettings(state).sensorAssistDefault);
-  const isSensorUnavailable = useSensorAvailability() === 'unavailable';
+  const isSensorUnavailable = useIsSensorUnavailable();
   const usesSensor = prefersSensor && !isSensorUnavailable;
   const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you or a helper taps';
 
