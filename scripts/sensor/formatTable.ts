@@ -1,4 +1,4 @@
-/** Formats a Markdown table whose first row is the header. */
+/** Formats a Markdown table with aligned columns. */
 export function formatTable(header: string[], rows: string[][]): string {
   const widths = header.map((title, index) =>
     Math.max(title.length, ...rows.map((row) => row[index]?.length ?? 0)),

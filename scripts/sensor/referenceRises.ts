@@ -21,13 +21,13 @@ interface TiltPoint {
 }
 
 /** Smooths with a centred window, which unlike the detector's filter adds no lag. */
-function computeTilts(samples: MotionSample[]): TiltPoint[] {
+function calculateTilts(samples: MotionSample[]): TiltPoint[] {
   const seatedGravity = getSeatedGravity(samples);
   return samples.map(({ timeMs }) => {
-    const window = samples.filter(
+    const windowSamples = samples.filter(
       (sample) => Math.abs(sample.timeMs - timeMs) <= SMOOTHING_HALF_WIDTH_MS,
     );
-    return { timeMs, tiltDeg: getAngleDeg(getMeanVector(window), seatedGravity) };
+    return { timeMs, tiltDeg: getAngleDeg(getMeanVector(windowSamples), seatedGravity) };
   });
 }
 
@@ -75,6 +75,6 @@ export function findReferenceRises(recording: Recording, recordings: Recording[]
       other.trial === recording.trial,
   );
   if (thighRecording === undefined) return [];
-  const rises = splitCycles(computeTilts(thighRecording.samples)).map(measureRise);
+  const rises = splitCycles(calculateTilts(thighRecording.samples)).map(measureRise);
   return rises.length === recording.expectedCount ? rises : [];
 }

@@ -3,7 +3,7 @@ import { isOnThigh, type Recording } from './recordings';
 import { findReferenceRises, type ReferenceRise } from './referenceRises';
 import { runDetector } from './runDetector';
 
-const DELAY_AIM_MS = 500;
+const TARGET_DELAY_MS = 500;
 
 /** One stand in a recording whose every stand was cued. */
 interface TimedStand extends ReferenceRise {
@@ -36,11 +36,11 @@ function formatDelays(stands: TimedStand[]): string[] {
     const delayMs = delaysMs[Math.round(fraction * (delaysMs.length - 1))];
     return delayMs === undefined ? 'n/a' : `${(delayMs / 1000).toFixed(2)} s`;
   });
-  const promptCount = delaysMs.filter((delayMs) => delayMs < DELAY_AIM_MS).length;
-  return [...percentiles, formatShare(promptCount, delaysMs.length)];
+  const withinTargetCount = delaysMs.filter((delayMs) => delayMs < TARGET_DELAY_MS).length;
+  return [...percentiles, formatShare(withinTargetCount, delaysMs.length)];
 }
 
-/** Cuts each recording at `deadline` of a stand, which should then add `addedCount`. */
+/** Ends the recording at each stand's `deadline`, where that stand should add `addedCount`. */
 function formatDeadlineAccuracy(
   stands: TimedStand[],
   deadline: keyof ReferenceRise,
@@ -56,12 +56,21 @@ function formatDeadlineAccuracy(
 export function formatTimingReport(recordings: Recording[]): string {
   const groups = PLACEMENTS.map(([label, includes]) => ({
     label,
-    stands: recordings.filter(includes).flatMap((item) => findTimedStands(item, recordings)),
+    stands: recordings
+      .filter(includes)
+      .flatMap((recording) => findTimedStands(recording, recordings)),
   }));
   return [
     'Delay from upright to cue (negative is early)',
     formatTable(
-      ['Placement', '5th percentile', 'Median', '95th percentile', 'Maximum', 'Under 0.5 s'],
+      [
+        'Placement',
+        '5th percentile',
+        'Median',
+        '95th percentile',
+        'Maximum',
+        `Under ${TARGET_DELAY_MS / 1000} s`,
+      ],
       groups.map(({ label, stands }) => [label, ...formatDelays(stands)]),
     ),
     'Correct count when the deadline falls within a rise',
