@@ -134,7 +134,10 @@ export class Simulation {
     storage.killProcess({ appliesFirstWrite });
 
     const diskData = await this.loadDiskData();
-    if (!this.isRecoverable(diskData)) expect(diskData).toEqual(this.recoverableStates[0]);
+    if (!this.isRecoverable(diskData)) {
+      // Fails, and prints the difference from the state last reported saved.
+      expect(diskData).toStrictEqual(this.recoverableStates[0]);
+    }
     this.modelData = model.cloneData(diskData);
     this.recoverableStates = [diskData];
     this.pendingReplacements.clear();

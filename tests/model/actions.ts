@@ -11,6 +11,11 @@ import { flushPromises } from './launchStore';
 import * as model from './model';
 
 const MINUTE_MS = 60_000;
+const COUNTDOWN_MS = 3000;
+const FULL_RUN_MS = 30_000;
+const SHORTENED_RUN_MS = 18_000;
+/** Longer than the stop screen is shown. */
+const STOP_WAIT_MS = 2000;
 
 /** `index` counts from the newest entry and wraps, so any value selects one if any exists. */
 function selectFromEnd(entries, index) {
@@ -24,7 +29,7 @@ function recordDayAccess(simulation) {
   }
 }
 
-/** The run's timer fires once, late, which spares a tick for every second. */
+/** Fires the run's timer once for all of `durationMs`, which is faster than a tick per second. */
 async function advanceRun(simulation, durationMs) {
   simulation.device.clock.monotonicTimeMs += durationMs;
   jest.advanceTimersByTime(1000);
@@ -34,12 +39,12 @@ async function advanceRun(simulation, durationMs) {
 export async function takeTest(simulation, { count, ending, isRetest }) {
   if (isRetest) recordDayAccess(simulation);
   if (simulation.dispatch(startTest({ isRetest, usesSensor: false })) === 'started') {
-    await advanceRun(simulation, 3000);
+    await advanceRun(simulation, COUNTDOWN_MS);
     for (let tapIndex = 0; tapIndex < count; tapIndex += 1) simulation.dispatch(countTap());
-    await advanceRun(simulation, ending === 'deadline' ? 30_000 : 18_000);
+    await advanceRun(simulation, ending === 'deadline' ? FULL_RUN_MS : SHORTENED_RUN_MS);
     if (ending === 'stopEarly') simulation.dispatch(stopTest());
     if (ending === 'background') simulation.device.lifecycle.emit('background');
-    await advanceRun(simulation, 2000);
+    await advanceRun(simulation, STOP_WAIT_MS);
   }
   const test = { id: simulation.lastUuid, count, isFullLength: ending === 'deadline', isRetest };
   model.takeTest(simulation.modelData, simulation.now, test);
@@ -130,7 +135,7 @@ export function changeClock(simulation, { minutes = 0, utcOffsetHours, isAppOpen
   }
 }
 
-export async function purchase(simulation, { outcome }) {
+export async function purchaseSubscription(simulation, { outcome }) {
   const { account, device } = simulation;
   device.billing.setNextPurchaseOutcome(outcome === 'approvedLater' ? 'pending' : outcome);
   await simulation.dispatch(purchaseProduct(PRODUCT_IDS.month));
@@ -170,16 +175,16 @@ export async function restoreBackup(simulation, { index }) {
   const { status, problem, document } = await simulation.dispatch(pickBackup());
   if (status !== 'valid') throw new Error(`The app refused its own backup as "${problem}"`);
   const writeResult = simulation.dispatch(replaceUserData(document.data));
-  const isReplaced = writeResult.then((result) => result === 'saved');
-  void simulation.trackReplacement(backup.modelData, isReplaced);
+  const isReplacedPromise = writeResult.then((result) => result === 'saved');
+  void simulation.trackReplacement(backup.modelData, isReplacedPromise);
 }
 
 export function deleteData(simulation) {
-  const isReplaced = simulation.dispatch(deleteAllData()).then(
+  const isReplacedPromise = simulation.dispatch(deleteAllData()).then(
     () => true,
     () => false,
   );
-  void simulation.trackReplacement(model.createEmptyData(), isReplaced);
+  void simulation.trackReplacement(model.createEmptyData(), isReplacedPromise);
 }
 
 export function changeStorage(simulation, { writeOutcome, isSlow }) {

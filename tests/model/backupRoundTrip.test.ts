@@ -8,7 +8,7 @@ import { installFakeTimers, launchStore } from './launchStore';
 
 beforeEach(() => installFakeTimers());
 
-test('any state that the app reaches survives backup and restore on another phone', async () => {
+test('a backup of any reachable state restores durably on another phone', async () => {
   await fc.assert(
     fc.asyncProperty(commandSequence, async (commands) => {
       const oldPhone = await runCommands(commands);

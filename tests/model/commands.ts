@@ -18,7 +18,6 @@ async function startPlanFromNewTest(simulation, { count }) {
   actions.startPlan(simulation, { index: 0 });
 }
 
-/** `variation` picks among the ways in which day 30 can go. */
 async function tryRetest(simulation, { variation, count }) {
   if (variation === 'postponed') return;
   if (variation === 'afterExpiry') {
@@ -35,10 +34,9 @@ async function followPlan(simulation, { dayCount, shortfall, retest }) {
     const minutes = dayIndex === 0 ? 0 : MINUTES_PER_DAY;
     actions.changeClock(simulation, { minutes, isAppOpen: false });
     await simulation.finishStep();
+    const isRetestNext = model.getActivePlan(simulation.modelData)?.days.length === 29;
+    if (isRetestNext) return tryRetest(simulation, retest);
     const stepKind = model.getStepKind(simulation.modelData, simulation.now);
-    if (model.getActivePlan(simulation.modelData)?.days.length === 29) {
-      return tryRetest(simulation, retest);
-    }
     actions.startSession(simulation);
     while (simulation.state.userData.sessionDraft) actions.confirmSet(simulation, { shortfall });
     if (stepKind === null || stepKind === 'locked') return;
@@ -136,7 +134,7 @@ const WEIGHTED_COMMANDS = [
   ],
   [
     6,
-    createCommand('purchase', {
+    createCommand('purchaseSubscription', {
       outcome: fc.constantFrom('purchased', 'purchased', 'approvedLater', 'cancelled', 'refused'),
     }),
   ],
@@ -179,7 +177,9 @@ export const commandSequence = fc.noBias(
   fc
     .tuple(
       fc.option(createCommand('startPlanFromNewTest', { count })),
-      fc.option(createCommand('purchase', { outcome: fc.constant('purchased') }), { freq: 2 }),
+      fc.option(createCommand('purchaseSubscription', { outcome: fc.constant('purchased') }), {
+        freq: 2,
+      }),
       fc.array(command, { maxLength: 80, size: 'max' }),
     )
     .map((parts) => parts.flat().filter(Boolean)),

@@ -10,7 +10,7 @@ const SEQUENCE_COUNT = Number(process.env.MODEL_SEQUENCE_COUNT ?? 200);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const TIMEOUT_MS = Math.max(120_000, SEQUENCE_COUNT * 2000);
 
-/** The share of sequences that must reach each milestone, so that the test cannot go shallow. */
+/** The share of sequences that must reach each milestone, so that the test keeps its coverage. */
 const MIN_MILESTONE_SHARE = 0.05;
 
 const MILESTONES = {

@@ -1,3 +1,5 @@
+import { flushPromises } from './launchStore';
+
 /**
  * Storage whose writes run in call order and can be slow or fail. `values` is the disk.
  *
@@ -60,4 +62,12 @@ export function createFaultyStorage() {
     },
   };
   return storage;
+}
+
+/** Ends the next write of a slow `storage` with `writeOutcome`, and waits for its effects. */
+export async function settleNextWrite(storage, writeOutcome) {
+  await flushPromises();
+  storage.writeOutcome = writeOutcome;
+  storage.finishNextWrite();
+  await flushPromises();
 }

@@ -65,7 +65,7 @@ function checkRecordsAreConsistent({ state }) {
 
 function checkDataMatchesModel({ state, modelData }) {
   const appData = toModelData(state.userData);
-  // `toEqual` is much slower, so it runs only to print the difference.
+  // `toStrictEqual` is much slower, so it runs only to print the difference.
   if (!isDeepStrictEqual(appData, modelData)) expect(appData).toStrictEqual(modelData);
 }
 
