@@ -6,14 +6,14 @@ const MONTHLY = { active: true, productId: PRODUCT_IDS.month };
 const UNREACHABLE = { name: 'BillingError', code: 'unreachable' };
 
 describe('purchases', () => {
-  it('lists the monthly product, then the yearly one', async () => {
+  test('lists the monthly product, then the yearly one', async () => {
     expect(await createFakeBilling().getProducts()).toEqual([
       { productId: PRODUCT_IDS.month, period: 'month', localizedPrice: '$4.99' },
       { productId: PRODUCT_IDS.year, period: 'year', localizedPrice: '$29.99' },
     ]);
   });
 
-  it('grants a purchased product', async () => {
+  test('grants a purchased product', async () => {
     const billing = createFakeBilling();
 
     const result = await billing.purchase(PRODUCT_IDS.month);
@@ -22,7 +22,7 @@ describe('purchases', () => {
     expect(await billing.getEntitlement()).toEqual(MONTHLY);
   });
 
-  it.each(['cancelled', 'pending'])('grants nothing for a %s purchase', async (status) => {
+  test.each(['cancelled', 'pending'])('grants nothing for a %s purchase', async (status) => {
     const billing = createFakeBilling();
     billing.setNextPurchaseOutcome(status);
 
@@ -30,7 +30,7 @@ describe('purchases', () => {
     expect(await billing.getEntitlement()).toEqual(INACTIVE);
   });
 
-  it('applies the next outcome to one call only', async () => {
+  test('applies the next outcome to one call only', async () => {
     const billing = createFakeBilling();
     billing.setNextPurchaseOutcome('refused');
 
@@ -38,7 +38,7 @@ describe('purchases', () => {
     expect(await billing.purchase(PRODUCT_IDS.month)).toMatchObject({ status: 'purchased' });
   });
 
-  it('counts a purchase call before it settles', () => {
+  test('counts a purchase call before it settles', () => {
     const billing = createFakeBilling();
     billing.setDelay(Infinity);
 
@@ -47,71 +47,112 @@ describe('purchases', () => {
     expect(billing.getPurchaseCallCount()).toBe(1);
   });
 
-  it('hides a purchase after a reinstall until it is restored', async () => {
-    const billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
-    billing.simulateReinstall();
+  describe('after a reinstall', () => {
+    let billing;
 
-    expect(await billing.getEntitlement()).toEqual(INACTIVE);
-    expect(await billing.restore()).toBe(PRODUCT_IDS.month);
-    expect(await billing.getEntitlement()).toEqual(MONTHLY);
+    beforeEach(() => {
+      billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
+      billing.simulateReinstall();
+    });
+
+    test('the owned product is not granted', async () => {
+      expect(await billing.getEntitlement()).toEqual(INACTIVE);
+    });
+
+    test('a restore grants the owned product', async () => {
+      expect(await billing.restore()).toBe(PRODUCT_IDS.month);
+      expect(await billing.getEntitlement()).toEqual(MONTHLY);
+    });
   });
 });
 
-describe('changes', () => {
-  it('grants an approved purchase and emits the change event', async () => {
-    const billing = createFakeBilling();
-    const listener = jest.fn();
-    billing.subscribeToChanges(listener);
+describe('approvePendingPurchase', () => {
+  let billing;
+
+  beforeEach(async () => {
+    billing = createFakeBilling();
     billing.setNextPurchaseOutcome('pending');
     await billing.purchase(PRODUCT_IDS.month);
+  });
+
+  test('grants the product', async () => {
+    billing.approvePendingPurchase();
+
+    expect(await billing.getEntitlement()).toEqual(MONTHLY);
+  });
+
+  test('emits the change event', () => {
+    const listener = jest.fn();
+    billing.subscribeToChanges(listener);
 
     billing.approvePendingPurchase();
 
     expect(listener).toHaveBeenCalledTimes(1);
-    expect(await billing.getEntitlement()).toEqual(MONTHLY);
   });
 
-  it('throws on an approval with no pending purchase', () => {
+  test('throws with no pending purchase', () => {
     expect(() => createFakeBilling().approvePendingPurchase()).toThrow('pending');
   });
+});
 
-  it('ends an expired subscription and emits the change event', async () => {
-    const billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
-    const listener = jest.fn();
-    billing.subscribeToChanges(listener);
+describe('expireSubscription', () => {
+  let billing, listener, unsubscribe;
 
+  beforeEach(() => {
+    billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
+    listener = jest.fn();
+    unsubscribe = billing.subscribeToChanges(listener);
+  });
+
+  test('ends the entitlement', async () => {
     billing.expireSubscription();
 
-    expect(listener).toHaveBeenCalledTimes(1);
     expect(await billing.getEntitlement()).toEqual(INACTIVE);
   });
 
-  it('does not call an unsubscribed listener', () => {
-    const billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
-    const listener = jest.fn();
-    const unsubscribe = billing.subscribeToChanges(listener);
+  test('emits the change event', () => {
+    billing.expireSubscription();
 
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not call an unsubscribed listener', () => {
     unsubscribe();
     billing.expireSubscription();
 
     expect(listener).not.toHaveBeenCalled();
   });
+});
 
-  it('reports a purchase and an expiry as ownership changes, but not a reinstall', async () => {
+describe('onOwnershipChange', () => {
+  test('receives the product id on a purchase', async () => {
     const onOwnershipChange = jest.fn();
-    const billing = createFakeBilling({ onOwnershipChange });
 
-    await billing.purchase(PRODUCT_IDS.year);
-    billing.simulateReinstall();
-    billing.expireSubscription();
+    await createFakeBilling({ onOwnershipChange }).purchase(PRODUCT_IDS.year);
 
-    expect(onOwnershipChange.mock.calls).toEqual([[PRODUCT_IDS.year], [null]]);
+    expect(onOwnershipChange.mock.calls).toEqual([[PRODUCT_IDS.year]]);
+  });
+
+  test('receives null on an expiry', () => {
+    const onOwnershipChange = jest.fn();
+
+    createFakeBilling({ ownedProductId: PRODUCT_IDS.year, onOwnershipChange }).expireSubscription();
+
+    expect(onOwnershipChange.mock.calls).toEqual([[null]]);
+  });
+
+  test('is not called on a reinstall', () => {
+    const onOwnershipChange = jest.fn();
+
+    createFakeBilling({ ownedProductId: PRODUCT_IDS.year, onOwnershipChange }).simulateReinstall();
+
+    expect(onOwnershipChange).not.toHaveBeenCalled();
   });
 });
 
 describe('connection', () => {
   describe.each(['unreachable', 'offlineCache'])('%s', (connection) => {
-    it.each(['getProducts', 'purchase', 'restore'])('rejects %s', async (methodName) => {
+    test.each(['getProducts', 'purchase', 'restore'])('rejects %s', async (methodName) => {
       const billing = createFakeBilling();
       billing.setConnection(connection);
 
@@ -119,14 +160,14 @@ describe('connection', () => {
     });
   });
 
-  it('rejects getEntitlement when unreachable', async () => {
+  test('rejects getEntitlement when unreachable', async () => {
     const billing = createFakeBilling();
     billing.setConnection('unreachable');
 
     await expect(billing.getEntitlement()).rejects.toMatchObject(UNREACHABLE);
   });
 
-  it('reports an owned subscription as inactive from the offline cache', async () => {
+  test('reports an owned subscription as inactive from the offline cache', async () => {
     const billing = createFakeBilling({ ownedProductId: PRODUCT_IDS.month });
     billing.setConnection('offlineCache');
 
@@ -138,11 +179,11 @@ describe('delay', () => {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
-  it('settles without a timer by default', async () => {
+  test('settles without a timer by default', async () => {
     expect(await createFakeBilling().getEntitlement()).toEqual(INACTIVE);
   });
 
-  it('grants a delayed purchase only when the delay has elapsed', async () => {
+  test('grants a delayed purchase only when the delay has elapsed', async () => {
     const onOwnershipChange = jest.fn();
     const billing = createFakeBilling({ onOwnershipChange });
     billing.setDelay(15_000);
@@ -155,7 +196,7 @@ describe('delay', () => {
     expect(onOwnershipChange).toHaveBeenCalledWith(PRODUCT_IDS.month);
   });
 
-  it('never settles with an infinite delay', async () => {
+  test('never settles with an infinite delay', async () => {
     const billing = createFakeBilling();
     const onSettled = jest.fn();
     billing.setDelay(Infinity);

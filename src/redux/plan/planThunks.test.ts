@@ -15,17 +15,33 @@ const setLocalTime = (localTime) => jest.setSystemTime(Date.parse(localTime));
 beforeEach(() => installFakeTimers(Date.parse('2026-06-10T09:00')));
 
 describe('startPlan', () => {
-  test('pressed twice starts one plan, and makes the test its baseline', async () => {
+  describe('from a test of 12 stands', () => {
     const baseline = createSampleTest('2026-06-01', { count: 12 });
-    const { dispatch, getData } = await launchStoreWithData(
-      createSampleData({ tests: [baseline] }),
-    );
-    dispatch(startPlan(baseline.id));
-    dispatch(startPlan(baseline.id));
+    let app;
 
-    const { plans, tests } = getData();
-    expect(plans).toMatchObject([{ status: 'active', startLevel: 4, startedAt: '2026-06-10' }]);
-    expect(tests).toMatchObject([{ kind: 'baseline', planId: plans[0].id }]);
+    beforeEach(async () => {
+      app = await launchStoreWithData(createSampleData({ tests: [baseline] }));
+      app.dispatch(startPlan(baseline.id));
+    });
+
+    test('starts a plan today at level 4', () => {
+      expect(app.getData().plans).toMatchObject([
+        { status: 'active', startLevel: 4, startedAt: '2026-06-10' },
+      ]);
+    });
+
+    test('makes the test the baseline of the plan', () => {
+      const { plans, tests } = app.getData();
+
+      expect(tests).toMatchObject([{ kind: 'baseline', planId: plans[0].id }]);
+    });
+
+    test('changes nothing when repeated', () => {
+      const expectedData = app.getData();
+      app.dispatch(startPlan(baseline.id));
+
+      expect(app.getData()).toEqual(expectedData);
+    });
   });
 
   test('abandons the active plan, which keeps its confirmed sets', async () => {

@@ -39,13 +39,19 @@ const addSession = (data, repsDone) => ({
 });
 
 describe('saving a result', () => {
-  test('twice adds one ad hoc test, with the profile', () => {
-    const data = addResultDraft(createSampleData({}, { birthYear: 1960, sex: 'female' }));
+  const draftData = addResultDraft(createSampleData({}, { birthYear: 1960, sex: 'female' }));
+  const savedData = reduceActions(draftData, resultDraftSaved());
 
-    expect(reduceActions(data, resultDraftSaved(), resultDraftSaved())).toMatchObject({
-      tests: [{ count: 12, kind: 'adhoc', ageAtTest: 66, sexAtTest: 'female' }],
-      resultDraft: null,
-    });
+  test('turns the draft into an ad hoc test', () => {
+    expect(savedData).toMatchObject({ tests: [{ count: 12, kind: 'adhoc' }], resultDraft: null });
+  });
+
+  test('copies the profile to the test', () => {
+    expect(savedData.tests).toMatchObject([{ ageAtTest: 66, sexAtTest: 'female' }]);
+  });
+
+  test('again changes nothing', () => {
+    expect(reduceActions(savedData, resultDraftSaved())).toEqual(savedData);
   });
 
   describe('on day 30', () => {

@@ -26,26 +26,36 @@ test('joins the points in time order when the clock was set back between tests',
   expect(geometry.linePath).toBe('M20 60L120 10');
 });
 
-test('centers a single point, with no line', () => {
+describe('a single point', () => {
   const geometry = calculateGeometry(createTest(10, 5));
 
-  expect(listCoordinates(geometry)).toEqual([[70, 60]]);
-  expect(geometry).toMatchObject({ linePath: '', areaPath: '' });
+  test('is centered', () => {
+    expect(listCoordinates(geometry)).toEqual([[70, 60]]);
+  });
+
+  test('has no line or area', () => {
+    expect(geometry).toMatchObject({ linePath: '', areaPath: '' });
+  });
 });
 
 test('has no point and no line without tests', () => {
   expect(calculateGeometry()).toMatchObject({ points: [], linePath: '', markerKinds: [] });
 });
 
-test('plots an early stop but leaves it out of the line', () => {
+describe('an early stop', () => {
   const geometry = calculateGeometry(
     createTest(10, 5),
     createTest(15, 2, STOPPED_EARLY),
     createTest(20, 10),
   );
 
-  expect(geometry.points[1]).toMatchObject({ marker: 'stoppedEarly', x: 70, y: 90 });
-  expect(geometry.linePath).toBe('M20 60L120 10');
+  test('is plotted', () => {
+    expect(geometry.points[1]).toMatchObject({ marker: 'stoppedEarly', x: 70, y: 90 });
+  });
+
+  test('is left out of the line', () => {
+    expect(geometry.linePath).toBe('M20 60L120 10');
+  });
 });
 
 test('closes the area under the first joined point', () => {

@@ -8,8 +8,10 @@ test('the recent tests are the last 12', () => {
 });
 
 describe('getMedianTests', () => {
-  test('keeps each of up to 12 full tests', () => {
-    expect(getMedianTests(createTests([9, 4, 7]))).toEqual(createTests([9, 4, 7]));
+  test.each([3, 12])('keeps each of %i full tests', (testCount) => {
+    const tests = createTests([9, 4, 7, 12, 5, 8, 11, 3, 10, 6, 14, 2].slice(0, testCount));
+
+    expect(getMedianTests(tests)).toEqual(tests);
   });
 
   test('reduces more to the medians of 12 consecutive groups', () => {

@@ -73,14 +73,14 @@ describe('without the native module', () => {
     billing = createDeviceBilling();
   });
 
-  it.each(['getProducts', 'purchase', 'restore', 'getEntitlement'])(
+  test.each(['getProducts', 'purchase', 'restore', 'getEntitlement'])(
     'rejects %s as unavailable',
     async (methodName) => {
       await expectBillingError(billing[methodName](MONTHLY_ID), 'unavailable');
     },
   );
 
-  it('accepts a change listener and never calls it', () => {
+  test('accepts a change listener and never calls it', () => {
     const listener = jest.fn();
 
     const unsubscribe = billing.subscribeToChanges(listener);
@@ -91,20 +91,20 @@ describe('without the native module', () => {
 });
 
 describe('getProducts', () => {
-  it('queries both product ids', async () => {
+  test('queries both product ids', async () => {
     await billing.getProducts();
 
     expect(nativeModule.queryProducts).toHaveBeenCalledWith([MONTHLY_ID, YEARLY_ID]);
   });
 
-  it("returns the store's prices with the monthly product first", async () => {
+  test("returns the store's prices with the monthly product first", async () => {
     expect(await billing.getProducts()).toEqual([
       { productId: MONTHLY_ID, period: 'month', localizedPrice: '4,99 €' },
       { productId: YEARLY_ID, period: 'year', localizedPrice: '29,99 €' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['an empty list', []],
     ['a missing product', [MONTHLY_PRODUCT]],
     ['a wrong renewal period', [{ ...MONTHLY_PRODUCT, billingPeriod: 'P1W' }, YEARLY_PRODUCT]],
@@ -114,19 +114,19 @@ describe('getProducts', () => {
     await expectBillingError(billing.getProducts(), 'unreachable');
   });
 
-  it.each(COMMON_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
+  test.each(COMMON_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
     nativeModule.queryProducts.mockRejectedValue(createNativeError(nativeCode));
 
     await expectBillingError(billing.getProducts(), expectedCode);
   });
 
-  it.each([new Error('No code'), null, 'text'])('rejects %p as unreachable', async (error) => {
+  test.each([new Error('No code'), null, 'text'])('rejects %p as unreachable', async (error) => {
     nativeModule.queryProducts.mockRejectedValue(error);
 
     await expectBillingError(billing.getProducts(), 'unreachable');
   });
 
-  it('keeps the native code and message in the error', async () => {
+  test('keeps the native code and message in the error', async () => {
     nativeModule.queryProducts.mockRejectedValue(createNativeError('ERR_PLAY_QUERY_12'));
 
     await expect(billing.getProducts()).rejects.toThrow(/ERR_PLAY_QUERY_12.*Native failure/);
@@ -134,13 +134,13 @@ describe('getProducts', () => {
 });
 
 describe('getEntitlement', () => {
-  it.each([MONTHLY_ID, YEARLY_ID])('is active for a purchased %s', async (productId) => {
+  test.each([MONTHLY_ID, YEARLY_ID])('is active for a purchased %s', async (productId) => {
     nativeModule.queryPurchases.mockResolvedValue([{ productId, state: 'purchased' }]);
 
     expect(await billing.getEntitlement()).toEqual({ active: true, productId });
   });
 
-  it.each([
+  test.each([
     ['no purchase', []],
     ['a pending purchase', [{ productId: MONTHLY_ID, state: 'pending' }]],
     ['an unspecified state', [{ productId: MONTHLY_ID, state: 'unspecified' }]],
@@ -151,13 +151,13 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toEqual({ active: false, productId: null });
   });
 
-  it('does not prompt for sign-in', async () => {
+  test('does not prompt for sign-in', async () => {
     await billing.getEntitlement();
 
     expect(nativeModule.syncPurchases).not.toHaveBeenCalled();
   });
 
-  it.each(COMMON_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
+  test.each(COMMON_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
     nativeModule.queryPurchases.mockRejectedValue(createNativeError(nativeCode));
 
     await expectBillingError(billing.getEntitlement(), expectedCode);
@@ -165,13 +165,13 @@ describe('getEntitlement', () => {
 });
 
 describe('purchase', () => {
-  it.each(['purchased', 'pending'])('returns a %s purchase', async (state) => {
+  test.each(['purchased', 'pending'])('returns a %s purchase', async (state) => {
     nativeModule.purchase.mockImplementation(async (productId) => [{ productId, state }]);
 
     expect(await billing.purchase(YEARLY_ID)).toEqual({ status: state, productId: YEARLY_ID });
   });
 
-  it.each(['ERR_STOREKIT_USER_CANCELLED', 'ERR_PLAY_PURCHASE_1'])(
+  test.each(['ERR_STOREKIT_USER_CANCELLED', 'ERR_PLAY_PURCHASE_1'])(
     'resolves %s as cancelled',
     async (nativeCode) => {
       nativeModule.purchase.mockRejectedValue(createNativeError(nativeCode));
@@ -183,7 +183,7 @@ describe('purchase', () => {
     },
   );
 
-  it.each(['purchased', 'pending'])(
+  test.each(['purchased', 'pending'])(
     'returns an existing %s plan instead of selling the other one',
     async (state) => {
       nativeModule.queryPurchases.mockResolvedValue([{ productId: MONTHLY_ID, state }]);
@@ -193,7 +193,7 @@ describe('purchase', () => {
     },
   );
 
-  it('prefers an active subscription to a pending one', async () => {
+  test('prefers an active subscription to a pending one', async () => {
     nativeModule.queryPurchases.mockResolvedValue([
       { productId: MONTHLY_ID, state: 'pending' },
       { productId: YEARLY_ID, state: 'purchased' },
@@ -205,14 +205,14 @@ describe('purchase', () => {
     });
   });
 
-  it('does not open the sheet when the ownership query fails', async () => {
+  test('does not open the sheet when the ownership query fails', async () => {
     nativeModule.queryPurchases.mockRejectedValue(createNativeError('ERR_PLAY_QUERY_2'));
 
     await expectBillingError(billing.purchase(MONTHLY_ID), 'unreachable');
     expect(nativeModule.purchase).not.toHaveBeenCalled();
   });
 
-  it('opens the sheet again after a pending result that the store does not list', async () => {
+  test('opens the sheet again after a pending result that the store does not list', async () => {
     nativeModule.purchase.mockResolvedValue([{ productId: MONTHLY_ID, state: 'pending' }]);
 
     await billing.purchase(MONTHLY_ID);
@@ -230,7 +230,7 @@ describe('purchase', () => {
       nativeModule.purchase.mockImplementation(nativePurchase);
     });
 
-    it('returns the purchase that a second query finds', async () => {
+    test('returns the purchase that a second query finds', async () => {
       nativeModule.queryPurchases
         .mockResolvedValueOnce([])
         .mockResolvedValueOnce([{ productId: MONTHLY_ID, state: 'purchased' }]);
@@ -241,12 +241,12 @@ describe('purchase', () => {
       });
     });
 
-    it('rejects as unreachable when a second query finds nothing', async () => {
+    test('rejects as unreachable when a second query finds nothing', async () => {
       await expectBillingError(billing.purchase(MONTHLY_ID), 'unreachable');
     });
   });
 
-  it.each(PURCHASE_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
+  test.each(PURCHASE_ERRORS)('rejects %s as %s', async (nativeCode, expectedCode) => {
     nativeModule.purchase.mockRejectedValue(createNativeError(nativeCode));
 
     await expectBillingError(billing.purchase(MONTHLY_ID), expectedCode);
@@ -256,7 +256,7 @@ describe('purchase', () => {
 describe('restore', () => {
   const YEARLY_PURCHASE = { productId: YEARLY_ID, state: 'purchased' };
 
-  it('returns a purchase that the sync downloads', async () => {
+  test('returns a purchase that the sync downloads', async () => {
     nativeModule.syncPurchases.mockImplementation(async () => {
       await Promise.resolve();
       nativeModule.queryPurchases.mockResolvedValue([YEARLY_PURCHASE]);
@@ -265,43 +265,43 @@ describe('restore', () => {
     expect(await billing.restore()).toBe(YEARLY_ID);
   });
 
-  it('works on Android, which has no syncPurchases', async () => {
+  test('returns a purchase on Android, which has no syncPurchases', async () => {
     delete nativeModule.syncPurchases;
     nativeModule.queryPurchases.mockResolvedValue([YEARLY_PURCHASE]);
 
     expect(await billing.restore()).toBe(YEARLY_ID);
   });
 
-  it('returns a purchase while prices are unavailable', async () => {
+  test('returns a purchase while prices are unavailable', async () => {
     nativeModule.queryProducts.mockRejectedValue(createNativeError('ERR_PLAY_QUERY_12'));
     nativeModule.queryPurchases.mockResolvedValue([YEARLY_PURCHASE]);
 
     expect(await billing.restore()).toBe(YEARLY_ID);
   });
 
-  it('returns null when the account has no purchase', async () => {
+  test('returns null when the account has no purchase', async () => {
     expect(await billing.restore()).toBeNull();
   });
 
-  it('returns null for a pending purchase', async () => {
+  test('returns null for a pending purchase', async () => {
     nativeModule.queryPurchases.mockResolvedValue([{ productId: YEARLY_ID, state: 'pending' }]);
 
     expect(await billing.restore()).toBeNull();
   });
 
-  it('rejects as unreachable when an offline store reports no purchase', async () => {
+  test('rejects as unreachable when an offline store reports no purchase', async () => {
     nativeModule.queryProducts.mockRejectedValue(createNativeError('ERR_PLAY_QUERY_12'));
 
     await expectBillingError(billing.restore(), 'unreachable');
   });
 
-  it('rejects as unreachable when the purchase query fails', async () => {
+  test('rejects as unreachable when the purchase query fails', async () => {
     nativeModule.queryPurchases.mockRejectedValue(createNativeError('ERR_PLAY_QUERY_6'));
 
     await expectBillingError(billing.restore(), 'unreachable');
   });
 
-  it.each([
+  test.each([
     ['ERR_STOREKIT_USER_CANCELLED', 'cancelled'],
     ['ERR_STOREKIT_NOT_AVAILABLE_IN_STOREFRONT', 'unavailable'],
     ['ERR_STOREKIT_NOT_ENTITLED', 'unavailable'],
@@ -314,18 +314,25 @@ describe('restore', () => {
 });
 
 describe('subscribeToChanges', () => {
-  it('forwards the native event without its payload', () => {
+  test('listens to onPurchasesChanged', () => {
+    billing.subscribeToChanges(jest.fn());
+
+    expect(nativeModule.addListener.mock.calls).toEqual([
+      ['onPurchasesChanged', expect.any(Function)],
+    ]);
+  });
+
+  test('forwards the native event without its payload', () => {
     const listener = jest.fn();
     billing.subscribeToChanges(listener);
-    const [eventName, emitEvent] = nativeModule.addListener.mock.calls[0];
+    const [, emitEvent] = nativeModule.addListener.mock.lastCall;
 
     emitEvent({});
 
-    expect(eventName).toBe('onPurchasesChanged');
     expect(listener.mock.calls).toEqual([[]]);
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     const remove = jest.fn();
     nativeModule.addListener.mockReturnValue({ remove });
     const unsubscribe = billing.subscribeToChanges(jest.fn());

@@ -93,11 +93,12 @@ describe.each([
 
 test('a failed deletion after the retention period does not throw', async () => {
   await files.shareJson('backup.json', 'content');
-  jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+  const deleteSpy = jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
     throw new Error('Unable to delete');
   });
 
   expect(() => jest.advanceTimersByTime(SHARED_FILE_RETENTION_MS)).not.toThrow();
+  expect(deleteSpy).toHaveBeenCalledTimes(1);
 });
 
 describe('PDF layout', () => {
@@ -156,16 +157,20 @@ describe('pickTextFile', () => {
     expect(listFileNames()).toEqual([]);
   });
 
+  // The iOS picker already returns a copy, so a second one is not requested.
   test.each([
     ['android', true],
     ['ios', false],
-  ])('on %s picks any file type as exactly one copy', async (platform, copyToCacheDirectory) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-    mockPickedFile('12345');
-    await files.pickTextFile(5);
+  ])(
+    'on %s accepts any file type, with copyToCacheDirectory %s',
+    async (platform, copyToCacheDirectory) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      mockPickedFile('12345');
+      await files.pickTextFile(5);
 
-    expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory });
-  });
+      expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory });
+    },
+  );
 });
 
 describe('deleteTemporaryFiles', () => {

@@ -115,7 +115,9 @@ describe('replaceReminders', () => {
 
   test('a failed call does not block the next', async () => {
     Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Alarm limit'));
-    await expect(notifications.replaceReminders([createReminder('First')])).rejects.toThrow();
+    await expect(notifications.replaceReminders([createReminder('First')])).rejects.toThrow(
+      'Alarm limit',
+    );
     await notifications.replaceReminders([createReminder('Second')]);
 
     expect(listScheduledTitles()).toEqual(['Second']);

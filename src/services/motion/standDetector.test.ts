@@ -8,6 +8,10 @@ const DEADLINE_MS = GO_MS + TEST_MS;
 const CYCLE_MS = 3000;
 const RISE_MS = 1440;
 const LAST_RISE_START_MS = DEADLINE_MS - CYCLE_MS;
+/** Skips the first cycle, and keeps the pace of the other 9. */
+const LATE_START = { standCount: 9, startMs: GO_MS + CYCLE_MS, durationMs: TEST_MS - CYCLE_MS };
+/** The angle through which the simulated thigh turns in a full rise. */
+const THIGH_ROTATION_RAD = 1.35;
 
 function generateSamples(options, getStepMs = (_index) => 20) {
   const simulation = { standCount: 10, startMs: GO_MS, durationMs: TEST_MS, ...options };
@@ -55,29 +59,29 @@ function rotateAboutX({ timeMs, x, y, z }, angleRad) {
 
 describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
   describe('counting', () => {
-    it.each(Array.from({ length: 33 }, (_, index) => index + 3))(
+    test.each(Array.from({ length: 33 }, (_, index) => index + 3))(
       'counts %i stands in 30 s',
       (standCount) => {
         expect(runTest(generateSamples({ placement, standCount })).count).toBe(standCount);
       },
     );
 
-    it('counts nothing while the user sits still', () => {
+    test('counts nothing while the user sits still', () => {
       expect(runTest(generateSamples({ placement, standCount: 0 })).count).toBe(0);
     });
 
-    it('counts nothing when the user only lifts off the seat', () => {
+    test('counts nothing when the user only lifts off the seat', () => {
       expect(runTest(generateSamples({ placement, riseFraction: 0.1 })).count).toBe(0);
     });
 
-    it('keeps counting when the user slows to half the pace', () => {
+    test('keeps counting when the user slows to half the pace', () => {
       const halfTimeMs = GO_MS + TEST_MS / 2;
       const first = generateSamples({ placement, standCount: 8 });
       const second = generateSamples({ placement, standCount: 4 });
       expect(runTest(spliceSamples(first, second, halfTimeMs)).count).toBe(6);
     });
 
-    it('cues each stand within 0.5 s of upright', () => {
+    test('cues each stand within 0.5 s of upright', () => {
       const { cueTimesMs } = runTest(generateSamples({ placement }));
       const errorsMs = cueTimesMs.map((timeMs, index) =>
         Math.abs(timeMs - (GO_MS + index * CYCLE_MS + RISE_MS)),
@@ -88,7 +92,7 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
   });
 
   describe('lead-in', () => {
-    it('ignores stands made before "Go"', () => {
+    test('ignores stands made before "Go"', () => {
       const samples = generateSamples({
         placement,
         standCount: 3,
@@ -98,48 +102,36 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
       expect(runTest(samples).count).toBe(0);
     });
 
-    it.each([10_000, 12_500, 13_000])('ignores handling that ends at %i ms', (handlingEndMs) => {
+    test.each([10_000, 12_500, 13_000])('ignores handling that ends at %i ms', (handlingEndMs) => {
       const samples = generateSamples({ placement, handlingEndMs, startMs: GO_MS + 400 });
       expect(runTest(samples).count).toBe(10);
     });
 
-    it('waits for the phone to settle when handling continues after "Go"', () => {
-      const samples = generateSamples({
-        placement,
-        handlingEndMs: GO_MS + 1500,
-        standCount: 9,
-        startMs: GO_MS + 3000,
-        durationMs: 27_000,
-      });
+    test('waits for the phone to settle when handling continues after "Go"', () => {
+      const samples = generateSamples({ placement, handlingEndMs: GO_MS + 1500, ...LATE_START });
       expect(runTest(samples).count).toBe(9);
     });
 
-    it('recovers when the phone is held still until "Go" and placed afterwards', () => {
-      const placed = generateSamples({
-        placement,
-        standCount: 9,
-        startMs: GO_MS + 3000,
-        durationMs: 27_000,
-      });
-      const samples = placed.map((sample) => {
+    test('recovers when the phone is held still until "Go" and placed afterwards', () => {
+      const samples = generateSamples({ placement, ...LATE_START }).map((sample) => {
         const heldFraction = Math.min(1, Math.max(0, (GO_MS + 1000 - sample.timeMs) / 1000));
         return rotateAboutX(sample, 1.6 * heldFraction);
       });
       expect(runTest(samples).count).toBe(9);
     });
 
-    it('counts the first stand of a user who starts just before "Go"', () => {
+    test('counts the first stand of a user who starts just before "Go"', () => {
       expect(runTest(generateSamples({ placement, startMs: GO_MS - 300 })).count).toBe(10);
     });
 
-    it('needs no samples before "Go"', () => {
+    test('needs no samples before "Go"', () => {
       const samples = generateSamples({ placement }).filter(({ timeMs }) => timeMs > GO_MS - 500);
       expect(countWithoutLeadIn(samples)).toBe(10);
     });
   });
 
   describe('deadline', () => {
-    it.each([
+    test.each([
       ['omits a stand less than halfway up', 0.4, 9],
       ['counts a stand more than halfway up', 0.75, 10],
       ['counts a stand that has just finished', 1, 10],
@@ -150,8 +142,8 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
     });
   });
 
-  describe('sensor faults', () => {
-    it.each([
+  describe('orientation', () => {
+    test.each([
       ['a rotation', (sample) => rotateAboutX(sample, 2.1)],
       ['a sign flip', ({ timeMs, x, y, z }) => ({ timeMs, x: -x, y: -y, z: -z })],
       ['swapped axes', ({ timeMs, x, y, z }) => ({ timeMs, x: z, y: x, z: y })],
@@ -159,8 +151,10 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
       const samples = generateSamples({ placement });
       expect(runTest(samples.map(transformSample))).toEqual(runTest(samples));
     });
+  });
 
-    it.each([
+  describe('sensor faults', () => {
+    test.each([
       ['25 Hz with jitter', (index) => 40 + 15 * Math.sin(index * 2.4)],
       ['200 Hz', () => 5],
       ['50 Hz with a 200 ms gap every 2 s', (index) => (index % 90 === 0 ? 200 : 20)],
@@ -168,26 +162,26 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
       expect(runTest(generateSamples({ placement }, getStepMs)).count).toBe(10);
     });
 
-    it.each([0.03, -0.03])('counts with a calibration offset of %f g', (offsetG) => {
+    test.each([0.03, -0.03])('counts with a calibration offset of %f g', (offsetG) => {
       expect(runTest(generateSamples({ placement, offsetG })).count).toBe(10);
     });
 
-    it('counts through hand tremor', () => {
+    test('counts through hand tremor', () => {
       expect(runTest(generateSamples({ placement, tremorG: 0.1 })).count).toBe(10);
     });
 
-    it('does not count hand tremor', () => {
+    test('does not count hand tremor', () => {
       expect(runTest(generateSamples({ placement, standCount: 0, tremorG: 0.1 })).count).toBe(0);
     });
 
-    it('loses only the stands inside a long gap', () => {
+    test('loses only the stands inside a long gap', () => {
       const samples = generateSamples({ placement }).filter(
         ({ timeMs }) => timeMs < GO_MS + 2 * CYCLE_MS || timeMs > GO_MS + 4 * CYCLE_MS,
       );
       expect(runTest(samples).count).toBe(8);
     });
 
-    it.each([{ x: NaN }, { y: Infinity }, { z: 1e200 }, { timeMs: NaN }, { x: 0, y: 0, z: 0 }])(
+    test.each([{ x: NaN }, { y: Infinity }, { z: 1e200 }, { timeMs: NaN }, { x: 0, y: 0, z: 0 }])(
       'skips samples with %o',
       (fault) => {
         const samples = generateSamples({ placement }).map((sample, index) =>
@@ -197,12 +191,12 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
       },
     );
 
-    it('skips samples with a repeated timestamp', () => {
+    test('skips samples with a repeated timestamp', () => {
       const samples = generateSamples({ placement });
       expect(runTest(samples.flatMap((sample) => [sample, sample]))).toEqual(runTest(samples));
     });
 
-    it('continues after the sensor clock resets', () => {
+    test('continues after the sensor clock resets', () => {
       const samples = generateSamples({ placement }).map((sample) => ({
         ...sample,
         timeMs: sample.timeMs % 20_000,
@@ -212,50 +206,51 @@ describe.each(['pocket', 'chest'])('with the phone at the %s', (placement) => {
   });
 });
 
-it('does not count leaning forward and back with the phone at the chest', () => {
+test('does not count leaning forward and back with the phone at the chest', () => {
   expect(runTest(generateSamples({ placement: 'chest', riseFraction: 0 })).count).toBe(0);
 });
 
-it('does not count half rises after full ones with the phone in a pocket', () => {
+test('does not count half rises after full ones with the phone in a pocket', () => {
   const full = generateSamples({ placement: 'pocket' });
   const half = generateSamples({ placement: 'pocket', riseFraction: 0.5 });
   expect(runTest(spliceSamples(full, half, GO_MS + 7 * CYCLE_MS)).count).toBe(7);
 });
 
-it('counts by height when the phone tilts too little in the pocket', () => {
+test('counts by height when the phone tilts too little in the pocket', () => {
   expect(runTest(generateSamples({ placement: 'pocket', riseFraction: 0.75 })).count).toBe(10);
 });
 
 describe('a single low rise that ends still tilted', () => {
+  const riseFraction = 0.7;
   const samples = generateSamples({
     placement: 'pocket',
     standCount: 1,
     durationMs: 1800,
-    riseFraction: 0.7,
+    riseFraction,
   });
   const topMs = GO_MS + 880;
 
-  it('is not counted when the user drops straight back', () => {
+  test('is not counted when the user drops straight back', () => {
     expect(runTest(samples).count).toBe(0);
   });
 
-  it('is counted when the user stays up', () => {
+  test('is counted when the user stays up', () => {
     const { y, z } = samples.find((sample) => sample.timeMs === GO_MS);
-    const standing = rotateAboutX({ x: 0, y, z }, -0.7 * 1.35);
+    const standing = rotateAboutX({ x: 0, y, z }, -riseFraction * THIGH_ROTATION_RAD);
     const held = samples.map(({ timeMs }) => ({ ...standing, timeMs }));
     expect(runTest(spliceSamples(samples, held, topMs)).cueTimesMs).toHaveLength(1);
   });
 
-  it('is counted when the deadline falls at its top', () => {
+  test('is counted when the deadline falls at its top', () => {
     expect(runTest(samples, topMs + 60).count).toBe(1);
   });
 });
 
-it('reports nothing at a deadline that no sample preceded', () => {
+test('reports nothing at a deadline that no sample preceded', () => {
   expect(countWithoutLeadIn([])).toBe(0);
 });
 
-it('reports nothing after the deadline', () => {
+test('reports nothing after the deadline', () => {
   const detector = createStandDetector();
   detector.startCounting();
   detector.finishCounting();

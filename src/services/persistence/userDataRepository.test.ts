@@ -1,5 +1,5 @@
 import { createSampleData, createSampleTest, createTenYearsData } from '../../../dev/sampleData';
-import { createFaultyStorage } from '../../../tests/model/faultyStorage';
+import { createFaultyStorage, settleNextWrite } from '../../../tests/model/faultyStorage';
 import { flushPromises } from '../../../tests/model/launchStore';
 import { USER_DATA_KEY } from '../../constants/storageKeys';
 import { serializeDocument } from '../userData/document';
@@ -40,17 +40,26 @@ describe('load', () => {
     expect(await repository.load()).toEqual({ status: 'readFailed' });
   });
 
-  test.each([
+  describe.each([
     ['an empty string', 'invalid', ''],
     ['truncated JSON', 'invalid', validText.slice(0, -10)],
     ['other JSON', 'invalid', '{}'],
     ['a value out of range', 'invalid', serializeDocument(createData(24), WALL_TIME_MS)],
     ['a newer version', 'unsupportedVersion', '{"app":"upstanding","formatVersion":2}'],
-  ])('reports %s as %s and leaves it in storage', async (_name, status, text) => {
-    storage.values.set(USER_DATA_KEY, text);
+  ])('of %s', (_name, status, text) => {
+    beforeEach(() => {
+      storage.values.set(USER_DATA_KEY, text);
+    });
 
-    expect(await repository.load()).toEqual({ status });
-    expect(storage.values.get(USER_DATA_KEY)).toBe(text);
+    test(`reports ${status}`, async () => {
+      expect(await repository.load()).toEqual({ status });
+    });
+
+    test('leaves the text in storage', async () => {
+      await repository.load();
+
+      expect(storage.values.get(USER_DATA_KEY)).toBe(text);
+    });
   });
 });
 
@@ -65,19 +74,13 @@ describe('save during a slow write', () => {
     await flushPromises();
   });
 
-  async function finishWrite(writeOutcome) {
-    storage.writeOutcome = writeOutcome;
-    storage.finishNextWrite();
-    await flushPromises();
-  }
-
   test('starts no second write', () => {
     expect(listWrittenHours()).toEqual([1]);
   });
 
   test('writes only the newest snapshot next', async () => {
-    await finishWrite('succeeds');
-    await finishWrite('succeeds');
+    await settleNextWrite(storage, 'succeeds');
+    await settleNextWrite(storage, 'succeeds');
 
     expect(listWrittenHours()).toEqual([1, 3]);
   });
@@ -86,14 +89,14 @@ describe('save during a slow write', () => {
     ['succeeds', 'fails', ['saved', 'writeFailed', 'writeFailed']],
     ['fails', 'succeeds', ['writeFailed', 'saved', 'saved']],
   ])('when the first %s and the next %s, resolves to %j', async (first, next, expectedResults) => {
-    await finishWrite(first);
-    await finishWrite(next);
+    await settleNextWrite(storage, first);
+    await settleNextWrite(storage, next);
 
     expect(await Promise.all(results)).toEqual(expectedResults);
   });
 });
 
-test('save trusts a rejection although the value reads back', async () => {
+test('save reports a rejected write as failed, although its value reads back', async () => {
   storage.writeOutcome = 'failsInMemory';
 
   expect(await repository.save(createData(1))).toBe('writeFailed');

@@ -21,18 +21,20 @@ describe('getPlanStep', () => {
     });
   });
 
-  test('done for today comes before the lock', () => {
+  test('doneForToday takes precedence over locked', () => {
     expect(getPlanStep(createPlan(3), null, true, 'none').kind).toBe('doneForToday');
   });
 
-  test('a started session keeps its prescription and stays open without a subscription', () => {
+  describe('a started session on day 4, without a subscription', () => {
     const prescription = { sets: 3, repsPerSet: 9, restSec: 60, support: 'arms_crossed' };
-    const session = { ...prescription, repsDone: [9] };
+    const step = getPlanStep(createPlan(3), { ...prescription, repsDone: [9] }, false, 'none');
 
-    expect(getPlanStep(createPlan(3), session, false, 'none')).toMatchObject({
-      kind: 'session',
-      prescription,
-      confirmedSetCount: 1,
+    test('is not locked', () => {
+      expect(step.kind).toBe('session');
+    });
+
+    test('keeps its prescription and confirmed sets', () => {
+      expect(step).toMatchObject({ prescription, confirmedSetCount: 1 });
     });
   });
 });

@@ -35,7 +35,7 @@ test('fires at the chosen local time', () => {
   expect(firstTimestamp).toBe('2026-06-11T01:45:00.000Z');
 });
 
-test('holds no figure in its text', () => {
+test('has no digit in its title or body', () => {
   const [{ title, body }] = calculateSchedule();
 
   expect(`${title} ${body}`).toMatch(/^\D+$/);

@@ -1,5 +1,5 @@
 import { createSampleData, createSamplePlan, createSampleTest } from '../../../dev/sampleData';
-import { describeContents } from './backupText';
+import { BACKUP_PROBLEM_MESSAGES, describeContents } from './backupText';
 
 test.each([
   ['no tests or plans', {}],
@@ -10,4 +10,10 @@ test.each([
   ],
 ])('describes "%s"', (expectedText, records) => {
   expect(describeContents(createSampleData(records))).toBe(expectedText);
+});
+
+test('each problem has a message of its own', () => {
+  const messages = Object.values(BACKUP_PROBLEM_MESSAGES);
+
+  expect(new Set(messages).size).toBe(messages.length);
 });
