@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { launchChromium } from '../chromium';
 import { createEndToneWav } from './endTone';
+import { writeIconFont } from './iconFont';
 import { createIconSvg, ICON_SPECS } from './icons';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../assets');
@@ -25,6 +26,7 @@ async function writeIcons(): Promise<void> {
 async function generateAssets(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await writeFile(join(OUTPUT_DIRECTORY, 'end-tone.wav'), createEndToneWav());
+  await writeIconFont(OUTPUT_DIRECTORY);
   await writeIcons();
 }
 

@@ -1,8 +1,9 @@
 import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+
+import { ICON_FONT } from '../constants/iconFont';
 
 /** True once loading has ended. After a font error the app runs with the system font. */
 export function useAppFonts(): boolean {
@@ -10,7 +11,7 @@ export function useAppFonts(): boolean {
     Figtree_500Medium,
     Figtree_700Bold,
     Fraunces_600SemiBold,
-    ...Ionicons.font,
+    [ICON_FONT.family]: ICON_FONT.asset,
   });
   return isLoaded || error !== null;
 }

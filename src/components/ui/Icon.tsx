@@ -1,10 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 
+import glyphMap from '../../../assets/ionicons.json';
+import { ICON_FONT } from '../../constants/iconFont';
 import type { ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphMap;
+
+const Ionicons = createIconSet<IconName, string>(glyphMap, ICON_FONT.family, ICON_FONT.asset);
 
 interface IconProps {
   name: IconName;
