@@ -15,8 +15,12 @@ export const DOUBLE_TAP_MS = 400;
 export const STOP_CONFIRMATION_TIMEOUT_MS = 6000;
 export const SENSOR_WATCHDOG_INTERVAL_MS = 500;
 
-/** A second press at the same position within this interval is treated as tremor. */
-export const REPEATED_PRESS_MS = 500;
+/** A touch near an accepted press is ignored when it starts within this interval. */
+export const REPEATED_PRESS_MS = 750;
+/** The longest gap between two touches of one tremor, at 4 Hz. */
+export const TREMOR_INTERVAL_MS = 250;
+/** An action that cannot be undone accepts no press for this long after it appears. */
+export const ACTIVATION_DELAY_MS = 1000;
 export const STEPPER_HOLD_DELAY_MS = 600;
 export const STEPPER_REPEAT_INTERVAL_MS = 300;
 

@@ -123,6 +123,14 @@ describe('a failed write', () => {
     expect(screen.getByText('8 stands, not saved yet')).toBeOnTheScreen();
   });
 
+  test('is announced to a screen reader once', async () => {
+    const device = await failToSaveTest();
+
+    expect(device.accessibility.announce.mock.calls).toEqual([
+      [expect.stringContaining(WRITE_FAILURE_TITLE)],
+    ]);
+  });
+
   test('is repaired by Retry', async () => {
     const device = await failToSaveTest();
     device.storage.isWriteFailing = false;

@@ -4,11 +4,11 @@ import { createSampleData, createSampleTest } from '../../dev/sampleData';
 import { createPlanData } from '../../dev/scenarioData';
 import { pressAndroidBack } from '../support/androidBackButton';
 import { readStoredData } from '../support/deviceQueries';
-import { press } from '../support/gestures';
+import { press, pressImmediately } from '../support/gestures';
 import { startSession } from '../support/planActions';
 import { getControl, getHeading, getSummary } from '../support/queries';
 import { renderApp } from '../support/renderApp';
-import { TODAY, YESTERDAY } from '../support/time';
+import { advanceTime, TODAY, YESTERDAY } from '../support/time';
 
 async function openTestDetail(count) {
   await press('History');
@@ -141,6 +141,17 @@ describe('deleting a test', () => {
 
     await press('Delete this test');
     await press('Keep it');
+
+    expect(readStoredData(device).tests).toHaveLength(1);
+  });
+
+  test('is not confirmed by a touch within a second of the question', async () => {
+    const device = await renderWithTest();
+    await openTestDetail(10);
+    await press('Delete this test');
+
+    await advanceTime(900);
+    await pressImmediately('Yes, delete');
 
     expect(readStoredData(device).tests).toHaveLength(1);
   });

@@ -250,7 +250,7 @@ test('a second, deliberate press stops the test early and keeps the count', asyn
   expect(readStoredData(device).resultDraft).toMatchObject({
     count: 1,
     completedFullTime: false,
-    elapsedSec: 8,
+    elapsedSec: 9,
   });
 });
 

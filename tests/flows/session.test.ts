@@ -111,6 +111,16 @@ describe('a guided session', () => {
     expect(getHeading('Sit and rest')).toBeOnTheScreen();
   });
 
+  test('does not confirm a set within a second of its start', async () => {
+    await renderApp({ data: PLAN_DATA });
+    await startSession();
+
+    await advanceTime(900);
+    await pressImmediately('Set done');
+
+    expect(getHeading('Set 1 of 3')).toBeOnTheScreen();
+  });
+
   test('records one day when Finish day is activated twice', async () => {
     const device = await renderApp({ data: PLAN_DATA });
     await startSession();

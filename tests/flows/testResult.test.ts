@@ -17,6 +17,7 @@ import {
   TEST_MS,
 } from '../support/standTestActions';
 import { advanceTime, TODAY, YESTERDAY } from '../support/time';
+import { createTouchSurface } from '../support/touchSurface';
 
 const PROFILE_DATA = createSampleData({}, createProfile(TODAY));
 
@@ -41,6 +42,16 @@ describe('an unsaved result', () => {
     await restartApp(device);
 
     expect(getSummary('10 stands')).toBeOnTheScreen();
+  });
+
+  test('is not saved by a count tap that comes just after the stop screen', async () => {
+    const device = await renderApp();
+    await completeTest(8);
+
+    await advanceTime(800);
+    await pressImmediately('Save');
+
+    expect(readStoredData(device).tests).toEqual([]);
   });
 
   test('is kept when Android Back is answered with "Keep it"', async () => {
@@ -176,6 +187,19 @@ describe('− and +', () => {
     await advanceTime(2000);
 
     expect(getSummary('6 stands')).toBeOnTheScreen();
+  });
+
+  test('repeat while a shaking finger holds them', async () => {
+    await renderApp();
+    await completeTest(0);
+    const surface = createTouchSurface(getControl('One more'));
+
+    await surface.addFinger();
+    await surface.slideFinger('nearby');
+    await advanceTime(STEPPER_HOLD_DELAY_MS + 2 * STEPPER_REPEAT_INTERVAL_MS);
+    await surface.liftFinger();
+
+    expect(getSummary('3 stands')).toBeOnTheScreen();
   });
 
   test.each([

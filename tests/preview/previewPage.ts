@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { REPEATED_PRESS_MS } from '../../src/constants/durations';
+import { ACTIVATION_DELAY_MS, REPEATED_PRESS_MS } from '../../src/constants/durations';
 import { VIEWPORTS } from './variants';
 
 const START_TIME = new Date('2027-03-18T10:00:00');
@@ -69,7 +69,7 @@ export async function openPreviewPage(browser, origin, scenario, textSize) {
       .filter({ visible: true })
       .last();
     await waitUntilVisible(control);
-    await page.clock.runFor(REPEATED_PRESS_MS);
+    await page.clock.runFor(Math.max(REPEATED_PRESS_MS, ACTIVATION_DELAY_MS));
     await control.click();
     await waitForLayout();
   }

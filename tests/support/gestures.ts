@@ -1,11 +1,8 @@
 import { act, userEvent } from '@testing-library/react-native';
 
-import { REPEATED_PRESS_MS } from '../../src/constants/durations';
+import { ACTIVATION_DELAY_MS, REPEATED_PRESS_MS } from '../../src/constants/durations';
 import { getControl } from './queries';
 import { advanceTime } from './time';
-
-/** How long `userEvent.press` keeps the finger down. */
-const PRESS_DURATION_MS = 130;
 
 const user = userEvent.setup({ advanceTimers: advanceTime });
 
@@ -14,9 +11,14 @@ export async function pressImmediately(name, role = 'button') {
   await user.press(getControl(name, role));
 }
 
-/** Takes effect after `REPEATED_PRESS_MS`, so that the tremor filter lets it through. */
+async function waitForActivation(element) {
+  if (element.props.accessibilityState.disabled) await advanceTime(ACTIVATION_DELAY_MS);
+}
+
+/** Starts after the tremor filter's interval, and after the control's activation delay. */
 export async function press(name, role = 'button') {
-  await advanceTime(REPEATED_PRESS_MS - PRESS_DURATION_MS);
+  await advanceTime(REPEATED_PRESS_MS);
+  await waitForActivation(getControl(name, role));
   await pressImmediately(name, role);
 }
 
@@ -31,6 +33,7 @@ export async function replaceText(input, text) {
 
 /** A screen reader activates with a click event that has no touch and no position. */
 export async function activateWithScreenReader(element, activationCount = 1) {
+  await waitForActivation(element);
   const { onClick } = element.props;
   await act(async () => {
     for (let index = 0; index < activationCount; index += 1) {

@@ -46,7 +46,7 @@ export async function completeTest(standCount) {
   await advanceTime(TEST_MS - standCount * TAP_INTERVAL_MS + STOP_SCREEN_MS);
 }
 
-/** Stops half a second after `elapsedSec`, and ends on the unsaved result. */
+/** Stops within a second after `elapsedSec`, and ends on the unsaved result. */
 export async function stopTestEarly(standCount, elapsedSec) {
   await startTest();
   await tapCountButton(standCount);

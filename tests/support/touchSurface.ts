@@ -1,8 +1,11 @@
 import { act } from '@testing-library/react-native';
 
 const BOUNDS = { width: 390, height: 560 };
-const INSIDE = { pageX: 100, pageY: 100 };
-const OUTSIDE = { pageX: 100, pageY: -200 };
+const POSITIONS = {
+  inside: { pageX: 100, pageY: 100 },
+  nearby: { pageX: 120, pageY: 100 },
+  outside: { pageX: 100, pageY: -200 },
+};
 
 /**
  * Sends raw touches to the host `element`; `userEvent` sends only responder events for one finger.
@@ -25,15 +28,15 @@ export function createTouchSurface(element) {
 
   return {
     async addFinger() {
-      touches = [...touches, INSIDE];
+      touches = [...touches, POSITIONS.inside];
       if (!isResponder && element.props.onStartShouldSetResponder?.()) {
         isResponder = true;
-        await emitTouchEvent('onResponderGrant', INSIDE);
+        await emitTouchEvent('onResponderGrant', POSITIONS.inside);
       }
-      await emitTouchEvent('onTouchStart', INSIDE);
+      await emitTouchEvent('onTouchStart', POSITIONS.inside);
     },
     async slideFinger(destination) {
-      touches = [...touches.slice(0, -1), destination === 'inside' ? INSIDE : OUTSIDE];
+      touches = [...touches.slice(0, -1), POSITIONS[destination]];
       await emitTouchEvent('onResponderMove', touches.at(-1));
     },
     async liftFinger() {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { ACTIVATION_DELAY_MS } from '../../constants/durations';
 import { SIZES, type ColorName } from '../../constants/theme';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +33,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Ignores presses just after mounting, which were aimed at what the button has replaced. */
+  hasActivationDelay?: boolean;
 }
 
 function getDisabledAppearance({ fill, border }: Appearance): Appearance {
@@ -44,8 +48,10 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  hasActivationDelay = false,
 }: ButtonProps): ReactElement {
   const { colors, isStacked } = useTheme();
+  const isActivated = useHasElapsed(hasActivationDelay ? ACTIVATION_DELAY_MS : 0);
   const appearance: Appearance = APPEARANCES[variant];
   const { content, fill, border } = isDisabled ? getDisabledAppearance(appearance) : appearance;
 
@@ -53,7 +59,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isDisabled || isBusy || !isActivated}
       style={[
         styles.button,
         fill && { backgroundColor: colors[fill], minHeight: SIZES.primaryButtonHeight },

@@ -24,6 +24,7 @@ export function ConfirmDialog({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
+        hasActivationDelay
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="outline" onPress={onCancel} />

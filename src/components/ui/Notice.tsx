@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -16,7 +17,7 @@ export interface NoticeProps {
   tone: keyof typeof TONES;
   title: string;
   message?: string;
-  /** Part of the screen's fixed content, so screen readers do not announce it on appearance. */
+  /** Screen readers do not announce it on appearance. */
   isStatic?: boolean;
   children?: ReactNode;
 }
@@ -31,9 +32,7 @@ export function Notice({
   const { isStacked } = useTheme();
   const { color, icon } = TONES[tone];
 
-  useEffect(() => {
-    if (!isStatic) AccessibilityInfo.announceForAccessibility(`${title} ${message ?? ''}`.trim());
-  }, [isStatic, title, message]);
+  useAnnouncement(isStatic ? null : `${title} ${message ?? ''}`.trim());
 
   return (
     <Card color={color} style={styles.card}>

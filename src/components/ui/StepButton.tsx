@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
-import { STEPPER_HOLD_DELAY_MS, STEPPER_REPEAT_INTERVAL_MS } from '../../constants/durations';
 import { SIZES } from '../../constants/theme';
+import { useHoldRepeat } from '../../hooks/useHoldRepeat';
 import { Circle } from './Circle';
 import { Icon } from './Icon';
 import { PRESS_RETENTION_OFFSET } from './Touchable';
@@ -21,31 +21,15 @@ export function StepButton({
   isDisabled = false,
   onStep,
 }: StepButtonProps): ReactElement {
-  const [isHeld, setIsHeld] = useState(false);
-  if (isHeld && isDisabled) setIsHeld(false);
-
-  const handleRepeat = useEffectEvent(onStep);
-  useEffect(() => {
-    if (!isHeld) return;
-    const interval = setInterval(() => handleRepeat(), STEPPER_REPEAT_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isHeld]);
-
-  function handleLongPress(): void {
-    onStep();
-    setIsHeld(true);
-  }
+  const holdHandlers = useHoldRepeat(onStep, isDisabled);
 
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      delayLongPress={STEPPER_HOLD_DELAY_MS}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      onPress={onStep}
-      onLongPress={handleLongPress}
-      onPressOut={() => setIsHeld(false)}
+      {...holdHandlers}
       style={isDisabled && { opacity: 0.4 }}
     >
       {({ pressed }) => (

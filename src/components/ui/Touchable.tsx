@@ -45,6 +45,7 @@ export function Touchable({
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
+      onPressIn={pressFilter.recordTouchStart}
       onPress={handlePress}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

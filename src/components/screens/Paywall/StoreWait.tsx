@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { SLOW_STORE_MS } from '../../../constants/durations';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { useTheme } from '../../../hooks/useTheme';
-import { useTimeout } from '../../../hooks/useTimeout';
 import { waitCancelled, type StoreOperation } from '../../../redux/paywall/paywallSlice';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -20,11 +21,10 @@ const MESSAGES: Record<StoreOperation, string> = {
 export function StoreWait({ operation }: { operation: StoreOperation }): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
-  const [isSlow, setIsSlow] = useState(false);
+  const isSlow = useHasElapsed(SLOW_STORE_MS);
   const message = isSlow ? 'The store is taking a long time.' : MESSAGES[operation];
 
-  useTimeout(() => setIsSlow(true), SLOW_STORE_MS);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <Card>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
 import { useTheme } from '../../../hooks/useTheme';
 import { selectSettings } from '../../../redux/userData/userDataSelectors';
 import { settingsChanged } from '../../../redux/userData/userDataSlice';
@@ -20,6 +21,7 @@ const STEPS = [
 
 export function ReminderTimeCard(): ReactElement {
   const dispatch = useAppDispatch();
+  const { accessibility } = useServices();
   const { cardContentWidth, isStacked } = useTheme();
   const { reminderHour, reminderMinute } = useAppSelector(selectSettings);
 
@@ -28,9 +30,7 @@ export function ReminderTimeCard(): ReactElement {
       (reminderHour * 60 + reminderMinute + minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
     const time = { reminderHour: Math.floor(minuteOfDay / 60), reminderMinute: minuteOfDay % 60 };
     dispatch(settingsChanged(time));
-    AccessibilityInfo.announceForAccessibility(
-      formatTimeOfDay(time.reminderHour, time.reminderMinute),
-    );
+    accessibility.announce(formatTimeOfDay(time.reminderHour, time.reminderMinute));
   }
 
   return (

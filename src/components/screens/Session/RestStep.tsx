@@ -39,6 +39,7 @@ export function RestStep({
       primaryAction={{
         label: isOver ? `Start set ${nextSetNumber}` : 'Skip rest',
         variant: isOver ? 'primary' : 'outline',
+        hasActivationDelay: true,
         onPress: () => dispatch(startNextSet()),
       }}
       secondaryActions={<Button label="Finish day" variant="plain" onPress={onFinishEarly} />}

@@ -23,6 +23,7 @@ export function SetStep({ session, onFinishEarly }: SessionStepProps): ReactElem
       primaryAction={{
         label: isLastSet ? 'Finish day' : 'Set done',
         icon: 'checkmark',
+        hasActivationDelay: true,
         onPress: () => dispatch(confirmSet(setIndex, standCount)),
       }}
       secondaryActions={

@@ -77,6 +77,7 @@ export function TestResultScreen({
       }
       primaryAction={{
         label: 'Save',
+        hasActivationDelay: true,
         onPress: isAwaitingCount ? () => setDialog('saveZero') : saveResult,
       }}
       secondaryActions={

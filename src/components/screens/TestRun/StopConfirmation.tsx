@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { STOP_CONFIRMATION_TIMEOUT_MS } from '../../../constants/durations';
-import { useTimeout } from '../../../hooks/useTimeout';
+import { useHasElapsed } from '../../../hooks/useHasElapsed';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface StopConfirmationProps {
@@ -11,7 +11,12 @@ interface StopConfirmationProps {
 
 /** Closes by itself, so that two stray touches far apart in time cannot stop the test. */
 export function StopConfirmation({ onConfirm, onCancel }: StopConfirmationProps): ReactElement {
-  useTimeout(onCancel, STOP_CONFIRMATION_TIMEOUT_MS);
+  const hasTimedOut = useHasElapsed(STOP_CONFIRMATION_TIMEOUT_MS);
+
+  useEffect(() => {
+    if (hasTimedOut) onCancel();
+  }, [hasTimedOut, onCancel]);
+
   return (
     <ConfirmDialog
       title="Stop the test?"
