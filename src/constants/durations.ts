@@ -4,6 +4,8 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const TEST_DURATION_SEC = 30;
 export const COUNTDOWN_SEC = 3;
+/** "Go" shows in place of the count for this long, or until the first stand. */
+export const GO_DISPLAY_SEC = 2;
 /** Time to put the phone away and sit still before the countdown of a sensor run. */
 export const LEAD_IN_SEC = 10;
 export const STOP_SCREEN_MS = 1500;

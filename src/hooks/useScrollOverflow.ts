@@ -1,27 +1,34 @@
 import { useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { LayoutChangeEvent, ScrollViewProps } from 'react-native';
 
 /** Less hidden content than this is only padding. */
 const MIN_HIDDEN_HEIGHT = 16;
 
 interface ScrollOverflow {
-  hasContentBelow: boolean;
+  isOverflowing: boolean;
+  isScrolledToEnd: boolean;
+  /** For the view around the scroll view, whose height does not depend on `isOverflowing`. */
+  onAreaLayout(event: LayoutChangeEvent): void;
   scrollViewProps: ScrollViewProps;
 }
 
 export function useScrollOverflow(): ScrollOverflow {
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [areaHeight, setAreaHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [offset, setOffset] = useState(0);
-  const hiddenHeight = contentHeight - viewportHeight - offset;
+  // A height, because content can grow below the end. Not the offset, which changes on every event.
+  const [contentHeightAtEnd, setContentHeightAtEnd] = useState(0);
 
   return {
-    hasContentBelow: viewportHeight > 0 && hiddenHeight > MIN_HIDDEN_HEIGHT,
+    isOverflowing: areaHeight > 0 && contentHeight - areaHeight > MIN_HIDDEN_HEIGHT,
+    isScrolledToEnd: contentHeight - contentHeightAtEnd <= MIN_HIDDEN_HEIGHT,
+    onAreaLayout: (event) => setAreaHeight(event.nativeEvent.layout.height),
     scrollViewProps: {
-      scrollEventThrottle: 50,
-      onLayout: (event) => setViewportHeight(event.nativeEvent.layout.height),
+      scrollEventThrottle: 16,
       onContentSizeChange: (_width, height) => setContentHeight(height),
-      onScroll: (event) => setOffset(Math.max(0, event.nativeEvent.contentOffset.y)),
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const hiddenHeight = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        setContentHeightAtEnd(hiddenHeight > MIN_HIDDEN_HEIGHT ? 0 : contentSize.height);
+      },
     },
   };
 }

@@ -138,8 +138,8 @@ test('acceptance 9: a sensor count of 9 raised twice is saved as 11, corrected',
   await completeSensorTest();
   expect(getSummary('9 stands')).toBeOnTheScreen();
 
-  await press('One more');
-  await press('One more');
+  await press('Plus one');
+  await press('Plus one');
   await press('Save');
 
   expect(readStoredData(device).tests).toMatchObject([

@@ -16,7 +16,7 @@ async function openTestDetail(count) {
 }
 
 async function addOneStand() {
-  await press('One more');
+  await press('Plus one');
   await press('Save changes');
   await press('Yes, change it');
 }
@@ -54,7 +54,7 @@ describe('editing a test', () => {
     const device = await renderWithTest();
     await openTestDetail(10);
 
-    await press('One more');
+    await press('Plus one');
     await press('Save changes');
     await press('Cancel');
 
@@ -75,7 +75,7 @@ describe('editing a test', () => {
   test('asks before Back drops a change', async () => {
     await renderWithTest();
     await openTestDetail(10);
-    await press('One more');
+    await press('Plus one');
 
     await pressAndroidBack();
     await press('Stay here');
@@ -159,7 +159,7 @@ describe('deleting a test', () => {
   test('with an unsaved edit asks only once', async () => {
     await renderWithTest();
     await openTestDetail(10);
-    await press('One more');
+    await press('Plus one');
 
     await press('Delete this test');
     await press('Yes, delete');

@@ -28,7 +28,7 @@ describe('starting a plan', () => {
 
     await press('See the 30-day plan');
 
-    expect(screen.getByText(/Days 1 to 3 are free\. The rest needs a sub/)).toBeOnTheScreen();
+    expect(screen.getByText(/Days 1 to 3 are free\. The others need a sub/)).toBeOnTheScreen();
   });
 
   test('Home starts it from the latest test, even an early stop', async () => {
@@ -148,6 +148,15 @@ describe('day 30', () => {
     });
   });
 
+  test('is pointed out after the free test on Home', async () => {
+    await renderDayThirty();
+
+    await completeTest(14);
+    await press('Save');
+
+    expect(screen.getByText(/Your day 30 retest is still waiting/)).toBeOnTheScreen();
+  });
+
   test('stays pending after a retest that stopped early', async () => {
     const device = await renderDayThirty();
     await openToday();
@@ -179,7 +188,7 @@ describe('a finished plan', () => {
     { count: 13, heading: '3 more stands', explanation: /Your change is bigger than that/ },
     { count: 12, heading: '2 more stands', explanation: /about the same/ },
     { count: 10, heading: 'The same number of stands', explanation: /about the same/ },
-    { count: 7, heading: '3 fewer stands', explanation: /more than day-to-day variation/ },
+    { count: 7, heading: '3 fewer stands', explanation: /more than the usual change/ },
   ])('10 then $count reads "$heading"', async ({ count, heading, explanation }) => {
     await openFinishedPlan({ baseline: { count: 10 }, retest: { count } });
 

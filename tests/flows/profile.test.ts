@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSampleData, createSampleTest } from '../../dev/sampleData';
 import { readStoredData } from '../support/deviceQueries';
 import { press, replaceText } from '../support/gestures';
-import { getHeading, getSummary, queryReference } from '../support/queries';
+import { getControl, getHeading, getSummary, queryReference } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 import { completeTest } from '../support/standTestActions';
 import { YESTERDAY } from '../support/time';
@@ -95,6 +95,15 @@ test('the link after Save adds a profile, and the comparison then appears', asyn
   await saveProfile('1961');
 
   expect(screen.getByText('Below the reference (11)')).toBeOnTheScreen();
+});
+
+test('the link after Save names the field that is missing', async () => {
+  await renderApp({ data: createSampleData({}, { birthYear: 1945 }) });
+
+  await completeTest(10);
+  await press('Save');
+
+  expect(getControl('Add your sex to compare', 'link')).toBeOnTheScreen();
 });
 
 test('a profile added from a test fills in each test by its own year', async () => {

@@ -7,7 +7,7 @@ import { addDays } from '../../src/services/time/localDate';
 import { readStoredData } from '../support/deviceQueries';
 import { press, replaceText } from '../support/gestures';
 import { completeSession, openToday, startSession } from '../support/planActions';
-import { getControl, getHeading, getSummary, queryHeading } from '../support/queries';
+import { getControl, getHeading, getSummary, queryControl, queryHeading } from '../support/queries';
 import { renderApp, restartApp, suspendAppUntil } from '../support/renderApp';
 import { completeTest } from '../support/standTestActions';
 import { createSubscribedDevice } from '../support/subscriptionFixtures';
@@ -127,6 +127,14 @@ describe('in Settings', () => {
     await press('Back');
 
     expect(getControl(/^Daily reminder\. 10:00/)).toBeOnTheScreen();
+  });
+
+  test('no time can be set while the reminder is off', async () => {
+    await renderApp({ data: createPlanData(TODAY, 1) });
+
+    await openReminderSettings();
+
+    expect(queryControl('1 hour later')).toBeNull();
   });
 
   test('a new time moves the reminders', async () => {

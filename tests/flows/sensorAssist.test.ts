@@ -138,8 +138,8 @@ describe('counting', () => {
     const device = await renderApp();
     await completeSensorTest();
 
-    await press('One more');
-    await press('One fewer');
+    await press('Plus one');
+    await press('Minus one');
     await press('Save');
 
     expect(readStoredData(device).tests).toMatchObject([{ count: 9, countSource: 'sensor' }]);
@@ -201,6 +201,7 @@ describe('touches through cloth', () => {
     await startSensorTest();
 
     await tapElement(getControl(SENSOR_BUTTON));
+    await advanceTime(3000);
 
     expect(getControl(SENSOR_BUTTON)).toHaveTextContent(/^0The phone/);
   });

@@ -29,7 +29,7 @@ describe('a guided session', () => {
     await renderApp({ data: PLAN_DATA });
     await startSession();
 
-    await press('One fewer');
+    await press('Minus one');
     await completeSet();
 
     expect(getHeading('Set 2 of 3')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('a guided session', () => {
     const device = await renderApp({ data: PLAN_DATA });
     await startSession();
 
-    await press('One fewer');
+    await press('Minus one');
     await completeRemainingSets();
 
     expect(getHeading('Day 1 is partly done')).toBeOnTheScreen();
@@ -79,6 +79,28 @@ describe('a guided session', () => {
 
     expect(screen.getByText('12½ of 30 days done — 42%')).toBeOnTheScreen();
     expect(screen.getByText('Day 14 is ready tomorrow')).toBeOnTheScreen();
+  });
+
+  test('says how to keep the open set before it is finished early', async () => {
+    await renderApp({ data: PLAN_DATA });
+    await startSession();
+    await completeSet();
+
+    await press('Finish day');
+
+    expect(
+      screen.getByText(/If you did set 2, press “Keep going”, then “Set done”/),
+    ).toBeOnTheScreen();
+  });
+
+  test('moves screen-reader focus at each step', async () => {
+    const device = await renderApp({ data: PLAN_DATA });
+
+    await startSession();
+    await completeSet();
+
+    const titles = device.accessibility.focusView.mock.calls.map(([view]) => view.props.children);
+    expect(titles).toEqual(['Set 1 of 3', 'Sit and rest', 'Set 2 of 3']);
   });
 
   test('records nothing with no stands', async () => {

@@ -163,7 +163,7 @@ describe('Delete all data', () => {
     await completeTest(6);
     await press('Save');
 
-    expect(screen.getByText(/Your subscription covers the rest/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your subscription covers the others/)).toBeOnTheScreen();
   });
 
   test('reports a failed write and keeps the data', async () => {

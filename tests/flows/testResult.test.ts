@@ -25,7 +25,7 @@ describe('an unsaved result', () => {
   test('is offered again after process death, with its correction', async () => {
     const device = await renderApp();
     await completeTest(8);
-    await press('One more');
+    await press('Plus one');
 
     await restartApp(device);
     await press('Save');
@@ -112,8 +112,8 @@ describe('a repeated press', () => {
     await renderApp();
     await completeTest(8);
 
-    await pressImmediately('One more');
-    await pressImmediately('One more');
+    await pressImmediately('Plus one');
+    await pressImmediately('Plus one');
 
     expect(getSummary('10 stands')).toBeOnTheScreen();
   });
@@ -178,12 +178,20 @@ describe('a test with no taps', () => {
   });
 });
 
+test('a test with one stray tap still asks for a number that was counted aloud', async () => {
+  await renderApp();
+
+  await completeTest(1);
+
+  expect(screen.getByText(/Counted aloud\? Press plus/)).toBeOnTheScreen();
+});
+
 describe('− and +', () => {
   test('repeat while held, and stop on release', async () => {
     await renderApp();
     await completeTest(0);
 
-    await holdButton('One more', STEPPER_HOLD_DELAY_MS + 5 * STEPPER_REPEAT_INTERVAL_MS);
+    await holdButton('Plus one', STEPPER_HOLD_DELAY_MS + 5 * STEPPER_REPEAT_INTERVAL_MS);
     await advanceTime(2000);
 
     expect(getSummary('6 stands')).toBeOnTheScreen();
@@ -192,7 +200,7 @@ describe('− and +', () => {
   test('repeat while a shaking finger holds them', async () => {
     await renderApp();
     await completeTest(0);
-    const surface = createTouchSurface(getControl('One more'));
+    const surface = createTouchSurface(getControl('Plus one'));
 
     await surface.addFinger();
     await surface.slideFinger('nearby');
@@ -203,8 +211,8 @@ describe('− and +', () => {
   });
 
   test.each([
-    { label: 'One fewer', tapCount: 2, expectedSummary: '0 stands' },
-    { label: 'One more', tapCount: 97, expectedSummary: '99 stands' },
+    { label: 'Minus one', tapCount: 2, expectedSummary: '0 stands' },
+    { label: 'Plus one', tapCount: 97, expectedSummary: '99 stands' },
   ])('holding "$label" stops at $expectedSummary', async ({ label, tapCount, expectedSummary }) => {
     await renderApp();
     await startTest();
@@ -221,7 +229,7 @@ describe('− and +', () => {
     await renderApp({ data: PROFILE_DATA });
     await completeTest(10);
 
-    await press('One more');
+    await press('Plus one');
 
     expect(screen.getByText('At or above the reference')).toBeOnTheScreen();
   });

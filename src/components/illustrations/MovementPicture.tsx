@@ -24,8 +24,11 @@ export function MovementPicture({
   maxHeight,
   isAnimated = false,
 }: MovementPictureProps): ReactElement {
-  const { contentWidth } = useTheme();
-  const height = Math.min(maxHeight, (contentWidth - 2 * ARROW_SIZE) / 2 / FIGURE_ASPECT_RATIO);
+  const { contentWidth, pictureScale } = useTheme();
+  const height = Math.min(
+    maxHeight * pictureScale,
+    (contentWidth - 2 * ARROW_SIZE) / 2 / FIGURE_ASPECT_RATIO,
+  );
   const EndFigure = isAnimated ? AnimatedFigure : ChairStandFigure;
   const startPose = support === 'arms_crossed' ? POSE.seated : POSE.rising;
 

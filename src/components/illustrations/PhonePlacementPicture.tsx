@@ -15,12 +15,16 @@ const PLACEMENTS = [
 ];
 
 export function PhonePlacementPicture({ figureHeight }: { figureHeight: number }): ReactElement {
-  const { isStacked } = useTheme();
+  const { isStacked, pictureScale } = useTheme();
   return (
     <Card color="illustration" style={[styles.card, !isStacked && styles.row]}>
       {PLACEMENTS.map(({ caption, transform }) => (
         <View key={caption} style={[styles.placement, !isStacked && styles.column]}>
-          <ChairStandFigure support="arms_crossed" pose={POSE.seated} height={figureHeight}>
+          <ChairStandFigure
+            support="arms_crossed"
+            pose={POSE.seated}
+            height={figureHeight * pictureScale}
+          >
             <G transform={transform}>
               <Circle r={25} fill="none" stroke={FIGURE_COLORS.highlight} strokeWidth={5} />
               <Rect x={-8} y={-14} width={16} height={28} rx={4} fill={FIGURE_COLORS.phone} />

@@ -5,8 +5,9 @@ import type { ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
-const SQUARE_RADIUS = 14;
-const ROUND_RADIUS = 999;
+/** Corner radii, as fractions of the cell's height. */
+const SQUARE_RADIUS = 0.26;
+const ROUND_RADIUS = 0.5;
 
 interface CellAppearance {
   fill: ColorName;
@@ -39,15 +40,16 @@ interface CalendarCellProps {
 export function CalendarCell({ dayNumber, status, width }: CalendarCellProps): ReactElement {
   const { colors, text } = useTheme();
   const appearance = APPEARANCES[status];
+  const height = Math.min(width, text.body.lineHeight * 2);
   return (
     <View
       style={{
         width,
-        height: Math.min(width, text.body.lineHeight * 2),
+        height,
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: status === 'partial' ? 3 : 2,
-        borderRadius: appearance.radius,
+        borderRadius: appearance.radius * height,
         borderColor: colors[appearance.border],
         backgroundColor: colors[appearance.fill],
       }}

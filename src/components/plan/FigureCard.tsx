@@ -8,7 +8,7 @@ import { ChairStandFigure, FIGURE_ASPECT_RATIO } from '../illustrations/ChairSta
 import { POSE } from '../illustrations/figurePoses';
 import { Card } from '../ui/Card';
 
-const MIN_TEXT_WIDTH_EM = 7.5;
+const MIN_TEXT_WIDTH_EM = 8;
 const STACKED_FIGURE_HEIGHT = 150;
 
 interface FigureCardProps {
@@ -25,12 +25,12 @@ export function FigureCard({
   maxHeight,
   isAnimated = false,
 }: FigureCardProps): ReactElement {
-  const { cardContentWidth, isStacked, text } = useTheme();
+  const { cardContentWidth, isStacked, pictureScale, text } = useTheme();
   const Figure = isAnimated ? AnimatedFigure : ChairStandFigure;
   const figureWidth = cardContentWidth - MIN_TEXT_WIDTH_EM * text.body.fontSize;
   const height = isStacked
-    ? STACKED_FIGURE_HEIGHT
-    : Math.min(maxHeight, figureWidth / FIGURE_ASPECT_RATIO);
+    ? STACKED_FIGURE_HEIGHT * pictureScale
+    : Math.min(maxHeight * pictureScale, figureWidth / FIGURE_ASPECT_RATIO);
 
   return (
     <Card color="illustration" style={isStacked ? styles.column : styles.row}>

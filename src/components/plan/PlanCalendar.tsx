@@ -48,7 +48,9 @@ export function PlanCalendar({ plan, marksNextDay = false }: PlanCalendarProps):
 
   return (
     <Card style={styles.card}>
-      <Text variant="strong">{describeProgress(plan.days)}</Text>
+      <Text variant="strong" isHeading>
+        {describeProgress(plan.days)}
+      </Text>
       <View
         accessible
         role="img"

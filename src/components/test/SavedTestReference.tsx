@@ -15,12 +15,11 @@ export function SavedTestReference({ test }: { test: TestResult }): ReactElement
   const reference = compareWithReference(test);
   if (reference) return <ReferenceCard reference={reference} />;
   if (birthYear !== null && sex !== null) return null;
-  const isComparable = test.completedFullTime && !test.usedHands;
+  const missingFields = [birthYear === null && 'age', sex === null && 'sex'].filter(Boolean);
+  const purpose = test.completedFullTime && !test.usedHands ? 'to compare' : 'for future tests';
   return (
     <TextLink
-      label={
-        isComparable ? 'Add your age and sex to compare' : 'Add your age and sex for future tests'
-      }
+      label={`Add your ${missingFields.join(' and ')} ${purpose}`}
       onPress={() => navigation.navigate('Profile')}
     />
   );

@@ -34,7 +34,7 @@ export function CountStepper({ count, onChange }: CountStepperProps): ReactEleme
     <View style={styles.row}>
       <StepButton
         icon="remove"
-        label="One fewer"
+        label="Minus one"
         isDisabled={count === 0}
         onStep={() => changeCount(count - 1)}
       />
@@ -46,7 +46,7 @@ export function CountStepper({ count, onChange }: CountStepperProps): ReactEleme
       </View>
       <StepButton
         icon="add"
-        label="One more"
+        label="Plus one"
         isDisabled={count === MAX_STAND_COUNT}
         onStep={() => changeCount(count + 1)}
       />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from './Card';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 export interface DialogText {
@@ -21,43 +22,45 @@ interface DialogProps extends DialogText {
 
 /** Replaces the system alert, whose text and buttons are under this app's minimum sizes. */
 export function Dialog({ title, message, children, onDismiss }: DialogProps): ReactElement {
-  const { colors, contentWidth } = useTheme();
+  const { colors, contentWidth, pinnedActions } = useTheme();
   const insets = useSafeAreaInsets();
+  const pinsButtons = pinnedActions !== 'none';
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       <View
         aria-modal
         onAccessibilityEscape={onDismiss}
-        style={{
-          flex: 1,
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom,
-          backgroundColor: colors.scrim,
-        }}
+        style={[
+          styles.scrim,
+          { paddingTop: insets.top, paddingBottom: insets.bottom, backgroundColor: colors.scrim },
+        ]}
       >
-        <ScrollView
-          persistentScrollbar
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Card style={{ width: contentWidth, borderColor: colors.outline }}>
-            <Text variant="heading" isHeading>
-              {title}
-            </Text>
-            <Text>{message}</Text>
-            {children}
-          </Card>
-        </ScrollView>
+        <Card style={[styles.card, { width: contentWidth, borderColor: colors.outline }]}>
+          <ScrollArea>
+            {(scrollViewProps) => (
+              <ScrollView contentContainerStyle={styles.section} {...scrollViewProps}>
+                <Text variant="heading" isHeading>
+                  {title}
+                </Text>
+                <Text>{message}</Text>
+                {!pinsButtons && children}
+              </ScrollView>
+            )}
+          </ScrollArea>
+          {pinsButtons && <View style={styles.section}>{children}</View>}
+        </Card>
       </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: SIZES.screenMargin,
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  card: {
+    flexShrink: 1,
+    gap: 0,
+    marginVertical: SIZES.screenMargin,
+    paddingBottom: SIZES.cardPadding - SIZES.blockGap,
   },
+  section: { gap: SIZES.blockGap, paddingBottom: SIZES.blockGap },
 });

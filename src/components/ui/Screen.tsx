@@ -3,13 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { useScrollReset } from '../../hooks/useScrollReset';
 import { useTheme } from '../../hooks/useTheme';
 import { selectWriteFailure } from '../../redux/persistence/persistenceSlice';
 import { Button, type ButtonProps } from './Button';
-import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame, type BackAction } from './ScreenFrame';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { WriteFailureNotice } from './WriteFailureNotice';
 
@@ -21,7 +20,7 @@ interface ScreenProps {
   headerAction?: ButtonProps;
   primaryAction?: ButtonProps;
   secondaryActions?: ReactNode;
-  /** An offer never pins its primary action alone, which would hide the terms and the decline button. */
+  /** An offer pins no action, so that its terms come before the button that accepts them. */
   isOffer?: boolean;
   isCentered?: boolean;
   /** A change scrolls back to the top, where the new step or message is. */
@@ -44,52 +43,60 @@ export function Screen({
   const { contentWidth, pinnedActions } = useTheme();
   const writeFailure = useAppSelector(selectWriteFailure);
   const scrollViewRef = useRef<ScrollView>(null);
-  const { hasContentBelow, scrollViewProps } = useScrollOverflow();
 
   useScrollReset(scrollViewRef, scrollResetKey);
   useScrollReset(scrollViewRef, writeFailure);
 
   const primaryButton = primaryAction && <Button {...primaryAction} />;
-  const pinsSecondary = pinnedActions === 'all';
-  const pinsPrimary = pinsSecondary || (pinnedActions === 'primary' && !isOffer);
+  const pinsPrimary = primaryAction !== undefined && pinnedActions !== 'none' && !isOffer;
+  const pinsSecondary = pinsPrimary && pinnedActions === 'all';
+  const hasScrollingActions = pinsPrimary ? secondaryActions && !pinsSecondary : primaryAction;
+
+  const content = (
+    <View
+      style={[
+        styles.content,
+        { width: contentWidth },
+        !backAction && styles.topPadding,
+        isCentered && styles.centered,
+      ]}
+    >
+      <WriteFailureNotice />
+      {title ? (
+        <View>
+          <Text variant="title">{title}</Text>
+          {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
+        </View>
+      ) : null}
+      {children}
+      {hasScrollingActions ? (
+        <View style={[styles.actions, !isCentered && styles.bottomAligned]}>
+          {!pinsPrimary && primaryButton}
+          {secondaryActions}
+        </View>
+      ) : null}
+    </View>
+  );
 
   return (
     <ScreenFrame backAction={backAction} headerAction={headerAction}>
-      <ScrollView
-        ref={scrollViewRef}
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-        {...scrollViewProps}
-      >
-        <View
-          style={[
-            styles.content,
-            { width: contentWidth },
-            !backAction && styles.topPadding,
-            isCentered && styles.centered,
-          ]}
-        >
-          <WriteFailureNotice />
-          {title ? (
-            <View>
-              <Text variant="title">{title}</Text>
-              {subtitle ? <Text color="secondaryText">{subtitle}</Text> : null}
-            </View>
-          ) : null}
-          {children}
-          {!pinsPrimary && primaryButton}
-          {!pinsSecondary && secondaryActions}
-        </View>
-      </ScrollView>
-      <ScreenFooter hasContentBelow={hasContentBelow}>
-        {pinsPrimary && primaryButton && (
-          <>
-            {primaryButton}
-            {pinsSecondary && secondaryActions}
-          </>
+      <ScrollArea>
+        {(scrollViewProps) => (
+          <ScrollView
+            ref={scrollViewRef}
+            contentContainerStyle={styles.scrollContent}
+            {...scrollViewProps}
+          >
+            {content}
+          </ScrollView>
         )}
-      </ScreenFooter>
+      </ScrollArea>
+      {pinsPrimary && (
+        <View style={[styles.actions, styles.footer, { width: contentWidth }]}>
+          {primaryButton}
+          {pinsSecondary && secondaryActions}
+        </View>
+      )}
     </ScreenFrame>
   );
 }
@@ -99,4 +106,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SIZES.blockGap, paddingBottom: SIZES.blockGap },
   topPadding: { paddingTop: SIZES.screenMargin },
   centered: { justifyContent: 'center' },
+  actions: { gap: 12 },
+  bottomAligned: { marginTop: 'auto' },
+  footer: { alignSelf: 'center', paddingTop: 2, paddingBottom: SIZES.blockGap },
 });

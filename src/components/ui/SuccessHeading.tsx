@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Circle } from './Circle';
+import { FocusedTitle } from './FocusedTitle';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -17,9 +18,7 @@ export function SuccessHeading({
       <Circle size={96} color="accent">
         <Icon name="checkmark" size={60} color="onAccent" />
       </Circle>
-      <Text variant="title" align="center">
-        {title}
-      </Text>
+      <FocusedTitle align="center">{title}</FocusedTitle>
       <Text color="secondaryText" align="center">
         {message}
       </Text>

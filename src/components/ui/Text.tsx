@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import type { ColorName, TextVariant } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { joinLastWords } from '../../services/layout/lineBreaks';
 
 interface TextProps {
   children: ReactNode;
@@ -11,6 +12,7 @@ interface TextProps {
   align?: 'left' | 'center' | 'right';
   isHeading?: boolean;
   isUnderlined?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 /** Takes no style, so that no caller can go under the minimum size. The theme scales the font. */
@@ -21,10 +23,12 @@ export function Text({
   align,
   isHeading = variant === 'title',
   isUnderlined = false,
+  ref,
 }: TextProps): ReactElement {
-  const { colors, text } = useTheme();
+  const { colors, isStacked, text } = useTheme();
   return (
     <NativeText
+      ref={ref}
       allowFontScaling={false}
       role={isHeading ? 'heading' : undefined}
       style={{
@@ -35,7 +39,7 @@ export function Text({
         textDecorationLine: isUnderlined ? 'underline' : 'none',
       }}
     >
-      {children}
+      {typeof children === 'string' && !isStacked ? joinLastWords(children) : children}
     </NativeText>
   );
 }

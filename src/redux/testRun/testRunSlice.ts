@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   COUNTDOWN_SEC,
   DOUBLE_TAP_MS,
+  GO_DISPLAY_SEC,
   LEAD_IN_SEC,
   SECOND_MS,
   STOP_SCREEN_IDLE_MS,
@@ -119,6 +120,8 @@ export const testRunSlice = createSlice({
     selectTestRun: (state) => state.run,
     selectRunPhase: (state) => state.run?.phase,
     selectRunCount: (state) => state.run?.count ?? 0,
+    selectIsJustStarted: ({ run }) =>
+      run?.count === 0 && run.secondsLeft > TEST_DURATION_SEC - GO_DISPLAY_SEC,
     selectSecondsLeft: (state) => state.run?.secondsLeft ?? 0,
     selectCountingMode: (state) => state.run?.countingMode,
   },
@@ -141,6 +144,7 @@ export const {
   selectTestRun,
   selectRunPhase,
   selectRunCount,
+  selectIsJustStarted,
   selectSecondsLeft,
   selectCountingMode,
 } = testRunSlice.selectors;

@@ -42,7 +42,8 @@ function getMarkerKind(test: TestResult): MarkerKind {
   return test.usedHands ? 'usedHands' : 'full';
 }
 
-function calculateGridCounts(maxCount: number): number[] {
+export function calculateGridCounts(tests: readonly TestResult[]): number[] {
+  const maxCount = Math.max(0, ...tests.map((test) => test.count));
   const step = GRID_STEPS.find((size) => maxCount <= size * MAX_GRID_LINE_COUNT) ?? maxCount;
   const lineCount = Math.max(2, Math.ceil(maxCount / step));
   return Array.from({ length: lineCount }, (_, index) => (index + 1) * step);
@@ -63,7 +64,7 @@ export function calculateChartGeometry(
   tests: readonly TestResult[],
   { left, right, top, bottom }: ChartBounds,
 ): ChartGeometry {
-  const gridCounts = calculateGridCounts(Math.max(0, ...tests.map((test) => test.count)));
+  const gridCounts = calculateGridCounts(tests);
   const axisMax = Math.max(...gridCounts);
   const timesMs = tests.map((test) => Date.parse(test.takenAt));
   const startMs = Math.min(...timesMs);

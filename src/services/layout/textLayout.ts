@@ -8,6 +8,11 @@ const MIN_CHEVRON_ROW_WIDTH_EM = 8;
 const MIN_LINE_COUNT_TO_PIN_ALL = 23;
 const MIN_LINE_COUNT_TO_PIN_PRIMARY = 14;
 
+/** A tablet is read from farther away than a phone. */
+const TABLET = { minSide: 700, textScale: 1.2 };
+/** Pictures have their nominal size in a window of `nominalHeight`. */
+const PICTURE_SCALE = { nominalHeight: 844, min: 0.75, max: 1.5 };
+
 interface TextMetrics {
   fontFamily: string;
   fontSize: number;
@@ -24,6 +29,8 @@ export interface TextLayout {
   hasRoomForChevron: boolean;
   /** Which of a screen's actions stay fixed at the bottom; the others scroll with the content. */
   pinnedActions: 'all' | 'primary' | 'none';
+  /** Multiplies the height of pictures, so that they leave a short screen room for its text. */
+  pictureScale: number;
   text: Record<TextVariant, TextMetrics>;
 }
 
@@ -43,10 +50,12 @@ export function calculateTextLayout(
   const contentWidth = Math.min(SIZES.maxContentWidth, window.width - 2 * SIZES.screenMargin);
   const cardContentWidth = contentWidth - 2 * SIZES.cardPadding;
   const maxFontSize = cardContentWidth / LONGEST_WORD_EM;
+  const isTablet = Math.min(window.width, window.height) >= TABLET.minSide;
+  const requestedScale = isTablet ? scale * TABLET.textScale : scale;
 
   function scaleVariant(variant: TextVariant): TextMetrics {
     const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
-    const factor = Math.max(1, Math.min(scale, maxFontSize / fontSize));
+    const factor = Math.max(1, Math.min(requestedScale, maxFontSize / fontSize));
     return {
       fontFamily,
       fontSize: Math.round(fontSize * factor),
@@ -61,6 +70,10 @@ export function calculateTextLayout(
     isStacked: cardContentWidth / body.fontSize < MIN_ROW_WIDTH_EM,
     hasRoomForChevron: cardContentWidth / body.fontSize >= MIN_CHEVRON_ROW_WIDTH_EM,
     pinnedActions: getPinnedActions(window.height / body.lineHeight),
+    pictureScale: Math.min(
+      PICTURE_SCALE.max,
+      Math.max(PICTURE_SCALE.min, window.height / PICTURE_SCALE.nominalHeight),
+    ),
     text: {
       title: scaleVariant('title'),
       heading: scaleVariant('heading'),

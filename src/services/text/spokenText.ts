@@ -4,7 +4,7 @@ import { describeDayOutcome, SUPPORT_TEXT } from './planText';
 import { formatQuantity } from './quantities';
 
 const MOVEMENT_INSTRUCTIONS =
-  'Put a firm chair against a wall. Sit in the middle of the seat, with your feet flat and your arms crossed on your chest. When I say go, stand all the way up, then sit back down. Repeat as often as you safely can, for 30 seconds.';
+  'Put a stable chair against a wall. Sit in the middle of the seat, with your feet flat and your arms crossed on your chest. When I say go, stand all the way up, then sit back down. Repeat as often as you safely can, for 30 seconds. If you cannot stand without your hands, use them, and mark it on the result.';
 
 const SAFETY_REMINDER = 'Stop if you feel pain or dizziness.';
 

@@ -10,7 +10,7 @@ export const HISTORY_WALKS = [
       await press('Delete this test');
       await inspectState('test-delete-dialog', 'Delete this test and its plan?');
       await press('Keep it');
-      await press('One more');
+      await press('Plus one');
       await press('Back');
       await inspectState('unsaved-changes-dialog', 'Leave without saving?');
       await press('Stay here');

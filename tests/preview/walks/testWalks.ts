@@ -24,6 +24,7 @@ export const TEST_WALKS = [
       await press('Start');
       await inspectState('test-countdown', 'Get ready');
       await advanceSeconds(3);
+      await inspectState('test-go', 'Count aloud');
       await tapCountButton(preview, [2, 2, 2, 2, 3]);
       await inspectState('test-run', 'seconds left');
       await tapCountButton(preview, [2, 2, 2, 2, 2, 0.1]);
@@ -130,6 +131,14 @@ export const TEST_WALKS = [
       await inspectState('result-stopped-early', 'Day 30 stays open');
       await press('Save');
       await inspectState('test-saved', 'Day 30 will wait for you');
+      await press('Back to Home');
+      await press('Take a practice test');
+      await press('Start');
+      await tapCountButton(preview, [5]);
+      await advanceSeconds(31);
+      await inspectState('result-stray-tap', 'Counted aloud?');
+      await press('Save');
+      await inspectState('practice-saved', 'That was practice');
     },
   },
 ];

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { SIZES } from '../../../constants/theme';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { PlanCalendar } from '../../plan/PlanCalendar';
 import { ShareReportButton } from '../../plan/ShareReportButton';
 import { ScreenFrame } from '../../ui/ScreenFrame';
+import { ScrollArea } from '../../ui/ScrollArea';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { WriteFailureNotice } from '../../ui/WriteFailureNotice';
@@ -25,6 +26,10 @@ const LIST_OPTIONS = [
   { value: 'tests', label: 'Tests' },
   { value: 'plans', label: 'Earlier plans' },
 ] as const;
+
+function renderRecord({ item }: ListRenderItemInfo<TestResult | Plan>): ReactElement {
+  return 'days' in item ? <PlanRow plan={item} /> : <TestRow test={item} />;
+}
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { contentWidth } = useTheme();
@@ -42,39 +47,42 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
 
   if (tests.length === 0) return <EmptyHistory />;
 
+  const header = (
+    <View style={styles.header}>
+      <WriteFailureNotice />
+      <Text variant="title">History</Text>
+      <ChartCard tests={tests} />
+      {latestPlan && <PlanCalendar plan={latestPlan} marksNextDay />}
+      <ShareReportButton />
+      <Text variant="heading" isHeading>
+        {showsPlans ? 'Your earlier plans' : 'Your tests'}
+      </Text>
+      {endedPlans.length > 0 && (
+        <SegmentedControl
+          label="Show tests or earlier plans"
+          options={LIST_OPTIONS}
+          selectedValue={selectedList}
+          onSelect={setSelectedList}
+        />
+      )}
+    </View>
+  );
+
   return (
     <ScreenFrame backAction={{ onPress: navigation.goBack }}>
-      <FlatList
-        data={records}
-        keyExtractor={(record) => record.id}
-        renderItem={({ item }) =>
-          'days' in item ? <PlanRow plan={item} /> : <TestRow test={item} />
-        }
-        initialNumToRender={3}
-        windowSize={5}
-        persistentScrollbar
-        contentContainerStyle={[styles.list, { width: contentWidth }]}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <WriteFailureNotice />
-            <Text variant="title">History</Text>
-            <ChartCard tests={tests} />
-            {latestPlan && <PlanCalendar plan={latestPlan} marksNextDay />}
-            <ShareReportButton />
-            <Text variant="heading" isHeading>
-              {showsPlans ? 'Your earlier plans' : 'Your tests'}
-            </Text>
-            {endedPlans.length > 0 && (
-              <SegmentedControl
-                label="List"
-                options={LIST_OPTIONS}
-                selectedValue={selectedList}
-                onSelect={setSelectedList}
-              />
-            )}
-          </View>
-        }
-      />
+      <ScrollArea>
+        {(scrollViewProps) => (
+          <FlatList
+            {...scrollViewProps}
+            data={records}
+            renderItem={renderRecord}
+            initialNumToRender={3}
+            windowSize={5}
+            contentContainerStyle={[styles.list, { width: contentWidth }]}
+            ListHeaderComponent={header}
+          />
+        )}
+      </ScrollArea>
     </ScreenFrame>
   );
 }

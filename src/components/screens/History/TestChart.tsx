@@ -7,6 +7,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import { selectCurrentYear } from '../../../redux/time/timeSlice';
 import {
   calculateChartGeometry,
+  calculateGridCounts,
   MARKER_LABELS,
   type ChartPoint,
 } from '../../../services/chart/chartGeometry';
@@ -17,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { ChartLegend, ChartMarker } from './ChartLegend';
 
 const PLOT_HEIGHT_LINES = 5;
+const DIGIT_WIDTH_EM = 0.68;
 
 interface TestChartProps {
   tests: TestResult[];
@@ -28,7 +30,8 @@ export function TestChart({ tests, marksLatest }: TestChartProps): ReactElement 
   const { cardContentWidth: width, colors, text } = useTheme();
   const currentYear = useAppSelector(selectCurrentYear);
   const { fontSize, lineHeight } = text.body;
-  const labelWidth = Math.ceil(fontSize * 1.9);
+  const digitCount = String(calculateGridCounts(tests).at(-1)).length;
+  const labelWidth = Math.ceil(digitCount * DIGIT_WIDTH_EM * fontSize);
   const top = lineHeight + 10;
   const bottom = top + PLOT_HEIGHT_LINES * lineHeight;
   const { points, gridLines, linePath, areaPath, markerKinds } = calculateChartGeometry(tests, {
@@ -82,7 +85,7 @@ export function TestChart({ tests, marksLatest }: TestChartProps): ReactElement 
           key={count}
           style={[styles.label, { left: 0, top: y - lineHeight / 2, width: labelWidth }]}
         >
-          <Text color="secondaryText" align="center">
+          <Text color="secondaryText" align="right">
             {count}
           </Text>
         </View>

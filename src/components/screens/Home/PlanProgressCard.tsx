@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { calculateProgress } from '../../../services/plan/progress';
 import { describeProgress } from '../../../services/text/planText';
@@ -29,15 +30,17 @@ export function PlanProgressCard({
     <Card color="hero">
       <Row
         leading={
-          <ProgressRing
-            fraction={percent / 100}
-            size={104}
-            thickness={12}
-            color="accent"
-            trackColor="heroTint"
-          >
-            <Numeral value={`${percent}%`} size={26} color="onHero" />
-          </ProgressRing>
+          <View aria-hidden>
+            <ProgressRing
+              fraction={percent / 100}
+              size={104}
+              thickness={12}
+              color="accent"
+              trackColor="heroTint"
+            >
+              <Numeral value={`${percent}%`} size={26} color="onHero" />
+            </ProgressRing>
+          </View>
         }
       >
         <Text variant={headingVariant} color="onHero" isHeading>

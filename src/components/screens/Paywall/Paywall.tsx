@@ -83,7 +83,7 @@ export function Paywall({
       )}
       {/* A notice replaces the introduction, so that the renewal terms stay in view. */}
       {!idleNotice && (
-        <Text color="secondaryText">{`${introduction} A subscription opens the rest. The test stays free.`}</Text>
+        <Text color="secondaryText">{`${introduction} A subscription opens all 30 days. The test stays free.`}</Text>
       )}
       {product && (
         <View role="radiogroup" aria-label="Subscription" style={{ gap: 12 }}>

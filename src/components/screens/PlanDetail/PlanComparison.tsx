@@ -14,7 +14,7 @@ const EXPLANATIONS: Record<Comparison['verdict'], string> = {
   similar:
     'That is about the same, because scores vary by 1 or 2 from day to day. Keeping your strength is worth a lot.',
   lower:
-    'That is more than day-to-day variation. Tiredness, illness or a different chair can cause it. Try again on a good day, and talk to your doctor if you are worried.',
+    'That is more than the usual change from day to day. Tiredness, illness or a different chair can cause it. Try again on a good day, and talk to your doctor if you are worried.',
   baselineStoppedEarly:
     'Your first test stopped early, so the two cannot be fairly compared. This retest is a good starting point from now on.',
   handUseDiffers:
@@ -36,7 +36,11 @@ export function PlanComparison({
     <>
       <Card color="hero">
         <View style={[styles.bars, isStacked && styles.narrowBars]}>
-          <ResultBar label="First test" test={baseline} maxCount={maxCount} />
+          <ResultBar
+            label={isStacked ? 'First' : 'First test'}
+            test={baseline}
+            maxCount={maxCount}
+          />
           <ResultBar label="Retest" test={retest} maxCount={maxCount} isHighlighted />
         </View>
       </Card>

@@ -66,7 +66,7 @@ export function PlanOfferScreen({
       </FigureCard>
       <IconPoint icon="calendar">Miss a day and the plan simply waits for you.</IconPoint>
       <IconPoint icon="lock-open">
-        {`Days 1 to ${FREE_DAY_COUNT} are free. ${isSubscribed ? 'Your subscription covers the rest.' : 'The rest needs a subscription.'}`}
+        {`Days 1 to ${FREE_DAY_COUNT} are free. ${isSubscribed ? 'Your subscription covers the others.' : 'The others need a subscription.'}`}
       </IconPoint>
       {isNewResult && !wasReferenceShown && <SavedTestReference test={test} />}
       {isConfirming && (

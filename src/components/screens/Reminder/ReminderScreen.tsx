@@ -22,7 +22,7 @@ export function ReminderScreen({ navigation }: ScreenProps<'Reminder'>): ReactEl
         />
       </RowGroup>
       {reminder.isBlocked && <PermissionNotice />}
-      <ReminderTimeCard />
+      {reminder.isOn && <ReminderTimeCard />}
       <Text color="secondaryText">
         {`You get one reminder a day, only when a plan day is waiting. They stop if you do not open the app for ${REMINDER_HORIZON_DAYS} days.`}
       </Text>

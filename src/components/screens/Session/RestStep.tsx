@@ -27,7 +27,7 @@ export function RestStep({
   const secondsLeft = useRestTimer(session, restEndsAt);
   const { contentWidth, isStacked } = useTheme();
   const { height } = useWindowDimensions();
-  const ringSize = Math.round(Math.min(290, contentWidth, height * (isStacked ? 0.42 : 0.36)));
+  const ringSize = Math.round(Math.min(contentWidth, height * (isStacked ? 0.38 : 0.34)));
   const isOver = secondsLeft === 0;
   const nextSetNumber = session.repsDone.length + 1;
   const unit = pluralizeNoun(secondsLeft, 'second');
@@ -73,7 +73,7 @@ export function RestStep({
           <Text color="secondaryText" align="center">
             {isOver
               ? 'Start whenever you are ready.'
-              : 'Leave the screen on, and you will hear when it is time.'}
+              : 'Leave the screen on. It will tell you when it is time.'}
           </Text>
         </View>
       </View>

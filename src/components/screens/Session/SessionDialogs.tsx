@@ -14,16 +14,25 @@ function describeConfirmedSets({ repsDone, sets }: SessionDraft): string {
   return `You have done ${repsDone.length} of ${sets} sets.`;
 }
 
+/** Finishing in the middle of a set leaves that set out. */
+function describeOpenSet({ repsDone, sets, restEndsAt }: SessionDraft): string | null {
+  if (restEndsAt !== null) return null;
+  const setNumber = repsDone.length + 1;
+  const buttonLabel = setNumber === sets ? 'Finish day' : 'Set done';
+  return `If you did set ${setNumber}, press “Keep going”, then “${buttonLabel}”.`;
+}
+
 export function FinishDayDialog({ session, ...handlers }: SessionDialogProps): ReactElement {
-  const message =
+  const outcome =
     sumStands(session.repsDone) > 0
-      ? `${describeConfirmedSets(session)} Day ${session.dayNumber} will count as half a day, and the plan moves on.`
-      : `No stands are recorded yet, so day ${session.dayNumber} will wait for you. To record some, go back and press “Set done”.`;
+      ? `${describeConfirmedSets(session)} Day ${session.dayNumber} will count as half a day.`
+      : `No stands are recorded yet, so day ${session.dayNumber} will wait for you.`;
+
   return (
     <ConfirmDialog
       {...handlers}
       title="Finish for today?"
-      message={message}
+      message={[outcome, describeOpenSet(session)].filter(Boolean).join(' ')}
       confirmLabel="Yes, finish"
       cancelLabel="Keep going"
     />

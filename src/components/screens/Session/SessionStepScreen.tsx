@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../hooks/useTheme';
 import type { SessionDraft } from '../../../services/userData/schema';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { FocusedTitle } from '../../ui/FocusedTitle';
 import { Screen } from '../../ui/Screen';
 
 export interface SessionStepProps {
@@ -12,11 +13,13 @@ export interface SessionStepProps {
 }
 
 interface SessionStepScreenProps extends ComponentProps<typeof Screen> {
+  title: string;
   session: SessionDraft;
 }
 
 /** A screen with the Leave button and one progress segment per set. */
 export function SessionStepScreen({
+  title,
   session,
   children,
   ...screenProps
@@ -29,6 +32,7 @@ export function SessionStepScreen({
       {...screenProps}
       backAction={{ label: 'Leave', icon: 'close', onPress: navigation.goBack }}
     >
+      <FocusedTitle>{title}</FocusedTitle>
       <View
         accessible
         role="img"

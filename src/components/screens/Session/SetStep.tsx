@@ -44,7 +44,7 @@ export function SetStep({ session, onFinishEarly }: SessionStepProps): ReactElem
       <Card style={{ gap: 0, paddingTop: 6, paddingBottom: 16 }}>
         <CountStepper count={standCount} onChange={setStandCount} />
         <Text color="secondaryText" align="center">
-          Did fewer? That counts too.
+          Did fewer? Press minus. It counts as half a day.
         </Text>
       </Card>
     </SessionStepScreen>

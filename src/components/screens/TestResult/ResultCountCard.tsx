@@ -8,15 +8,20 @@ import { Card } from '../../ui/Card';
 import { CountStepper } from '../../ui/CountStepper';
 import { Text } from '../../ui/Text';
 
+/** So few taps may be stray touches by someone who counted aloud. */
+const MAX_STRAY_TAP_COUNT = 2;
+
 function getCorrectionHint({
   sensorCount,
   recordedCount,
   wasSensorInterrupted,
 }: ResultDraft): string {
   if (sensorCount !== null && !wasSensorInterrupted)
-    return `The phone counted ${sensorCount}. Please check it, and use − and + if it is wrong.`;
-  if (recordedCount === 0) return 'Press + to enter your number. Hold it to go faster.';
-  return 'Miscounted? Use − and +.';
+    return `The phone counted ${sensorCount}. Please check it, and press minus or plus if it is wrong.`;
+  if (recordedCount === 0) return 'Press plus to enter your number. Hold it to go faster.';
+  if (recordedCount <= MAX_STRAY_TAP_COUNT)
+    return 'Counted aloud? Press plus to enter your number.';
+  return 'Wrong? Press minus or plus.';
 }
 
 export function ResultCountCard({ draft }: { draft: ResultDraft }): ReactElement {

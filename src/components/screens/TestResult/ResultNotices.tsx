@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { playCue } from '../../../redux/cues/cueThunks';
 import { resultDraftEdited } from '../../../redux/userData/userDataSlice';
 import { formatQuantity } from '../../../services/text/quantities';
 import type { ResultDraft } from '../../../services/userData/schema';
@@ -12,6 +13,11 @@ export function ResultNotices({ draft }: { draft: ResultDraft }): ReactElement {
   const { count, recordedCount, doubleTapCount } = draft;
   const lowerCount = recordedCount - doubleTapCount;
 
+  function applyLowerCount(): void {
+    dispatch(resultDraftEdited({ count: lowerCount }));
+    dispatch(playCue({ speech: String(lowerCount), haptic: 'pulse' }));
+  }
+
   return (
     <>
       {doubleTapCount > 0 && count === recordedCount && (
@@ -20,11 +26,7 @@ export function ResultNotices({ draft }: { draft: ResultDraft }): ReactElement {
           title="Possible double taps"
           message={`${formatQuantity(doubleTapCount, 'tap')} came very soon after another.`}
         >
-          <Button
-            label={`Use ${lowerCount} instead`}
-            variant="outline"
-            onPress={() => dispatch(resultDraftEdited({ count: lowerCount }))}
-          />
+          <Button label={`Use ${lowerCount} instead`} variant="outline" onPress={applyLowerCount} />
         </Notice>
       )}
       {draft.wasSensorInterrupted && (

@@ -106,7 +106,7 @@ export function TestResultScreen({
       {isOpen && dialog === 'saveZero' && (
         <ConfirmDialog
           title="Save 0 stands?"
-          message="That is a fine place to start. If you did stand up, go back and enter the number with +."
+          message="That is a fine place to start. If you did stand up, go back and press plus to enter the number."
           confirmLabel="Save 0 stands"
           cancelLabel="Go back"
           onConfirm={saveResult}

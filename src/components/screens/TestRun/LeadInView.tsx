@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useTheme } from '../../../hooks/useTheme';
 import { selectCountingMode, selectSecondsLeft } from '../../../redux/testRun/testRunSlice';
 import { pluralizeNoun } from '../../../services/text/quantities';
 import { PhonePlacementPicture } from '../../illustrations/PhonePlacementPicture';
@@ -11,6 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 export function LeadInView({ onCancel }: { onCancel(): void }): ReactElement {
+  const { pictureScale } = useTheme();
   const secondsLeft = useAppSelector(selectSecondsLeft);
   const isSensorLost = useAppSelector(selectCountingMode) === 'sensorLost';
   return (
@@ -18,7 +20,9 @@ export function LeadInView({ onCancel }: { onCancel(): void }): ReactElement {
       title={isSensorLost ? 'Get ready' : 'Put the phone in place'}
       backAction={{ label: 'Cancel', icon: 'close', onPress: onCancel }}
     >
-      <Row leading={<Numeral value={secondsLeft} size={120} isTicking />}>
+      <Row
+        leading={<Numeral value={secondsLeft} size={Math.round(120 * pictureScale)} isTicking />}
+      >
         <Text variant="label">{`${pluralizeNoun(secondsLeft, 'second')} to get ready`}</Text>
       </Row>
       {isSensorLost ? (

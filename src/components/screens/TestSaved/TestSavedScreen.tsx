@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectPlanStep } from '../../../redux/plan/planSelectors';
 import { selectTestById } from '../../../redux/userData/userDataSelectors';
 import type { ScreenProps } from '../../navigation/routes';
 import { SavedTestReference } from '../../test/SavedTestReference';
@@ -11,6 +12,22 @@ import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
+const OUTCOME_TEXT = {
+  retestStoppedEarly: {
+    title: 'Day 30 will wait for you',
+    message:
+      'The retest needs the full 30 seconds. Rest, and take it again whenever you are ready.',
+  },
+  practice: {
+    title: 'That was practice',
+    message: 'Your day 30 retest is still waiting. Rest, then press “Today’s session” on Home.',
+  },
+  extraTest: {
+    title: 'Your plan continues',
+    message: 'This test goes in your history. It does not change your plan.',
+  },
+};
+
 /** Follows Save while a plan is active. */
 export function TestSavedScreen({
   navigation,
@@ -18,7 +35,11 @@ export function TestSavedScreen({
 }: ScreenProps<'TestSaved'>): ReactElement | null {
   const { testId, wasRetestAttempt } = route.params;
   const test = useAppSelector((state) => selectTestById(state, testId));
+  const isRetestDue = useAppSelector(selectPlanStep)?.kind === 'retest';
   if (!test) return null;
+
+  const freeTestText = isRetestDue ? OUTCOME_TEXT.practice : OUTCOME_TEXT.extraTest;
+  const { title, message } = wasRetestAttempt ? OUTCOME_TEXT.retestStoppedEarly : freeTestText;
 
   return (
     <Screen
@@ -32,14 +53,8 @@ export function TestSavedScreen({
       }
     >
       <SaveStatus count={test.count} />
-      <Text variant="title">
-        {wasRetestAttempt ? 'Day 30 will wait for you' : 'Your plan continues'}
-      </Text>
-      <Text color="secondaryText">
-        {wasRetestAttempt
-          ? 'The retest needs the full 30 seconds. Rest, and take it again whenever you are ready.'
-          : 'This test goes in your history. It does not change your plan.'}
-      </Text>
+      <Text variant="title">{title}</Text>
+      <Text color="secondaryText">{message}</Text>
       <Card>
         <ScoreSummary test={test} caption="Latest test" />
       </Card>

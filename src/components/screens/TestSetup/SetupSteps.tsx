@@ -9,9 +9,9 @@ export function SetupSteps({ isRetest }: { isRetest: boolean }): ReactElement {
   const steps = [
     isRetest
       ? 'Put the chair from your first test against a wall.'
-      : 'Put a firm chair against a wall.',
+      : 'Put a stable chair against a wall.',
     'Sit with feet flat, arms crossed.',
-    'Stand fully, then sit. Repeat.',
+    'Press Start. On “Go”, stand fully, then sit. Repeat.',
   ];
   return (
     <View style={styles.list}>

@@ -25,7 +25,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
   const prefersSensor = useAppSelector((state) => selectSettings(state).sensorAssistDefault);
   const isSensorUnavailable = useIsSensorUnavailable();
   const usesSensor = prefersSensor && !isSensorUnavailable;
-  const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you or a helper taps';
+  const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you or a helper counts';
 
   useEffect(() => dispatch(prepareCues()), [dispatch]);
 
@@ -78,6 +78,9 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
         {usesSensor
           ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
           : 'With your arms crossed, you cannot tap. On your own? Count aloud and enter the number at the end.'}
+      </Text>
+      <Text color="secondaryText">
+        Cannot stand up without your hands? Use them, and mark it on the result.
       </Text>
       <Text color="secondaryText">
         The best chair has no arms, and a seat about 17&nbsp;inches (43&nbsp;cm) high. Press Listen
