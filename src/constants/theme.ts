@@ -11,7 +11,6 @@ const LIGHT_COLORS = {
   onHero: '#FFFFFF',
   heroTint: '#4A7775',
   accent: '#F4BC52',
-  accentTint: '#FCEBCB',
   onAccent: '#1B2423',
   divider: '#E2DBCB',
   disabled: '#EDE8DC',

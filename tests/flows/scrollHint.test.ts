@@ -24,7 +24,7 @@ function scrollToEnd(contentHeight) {
 }
 
 function queryHint() {
-  return screen.queryByText('More below', { includeHiddenElements: true });
+  return screen.queryByText('Scroll for more', { includeHiddenElements: true });
 }
 
 beforeEach(() => renderApp());

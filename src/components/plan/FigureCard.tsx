@@ -9,7 +9,6 @@ import { POSE } from '../illustrations/figurePoses';
 import { Card } from '../ui/Card';
 
 const MIN_TEXT_WIDTH_EM = 8;
-const STACKED_FIGURE_HEIGHT = 150;
 
 interface FigureCardProps {
   children: ReactNode;
@@ -18,7 +17,7 @@ interface FigureCardProps {
   isAnimated?: boolean;
 }
 
-/** The figure beside its instructions, or below them when the font is large. */
+/** The figure beside its instructions, which take the whole card when the font is large. */
 export function FigureCard({
   children,
   support,
@@ -26,16 +25,22 @@ export function FigureCard({
   isAnimated = false,
 }: FigureCardProps): ReactElement {
   const { cardContentWidth, isStacked, pictureScale, text } = useTheme();
+  if (isStacked) {
+    return (
+      <Card color="illustration" style={styles.textCard}>
+        {children}
+      </Card>
+    );
+  }
+
   const Figure = isAnimated ? AnimatedFigure : ChairStandFigure;
   const figureWidth = cardContentWidth - MIN_TEXT_WIDTH_EM * text.body.fontSize;
-  const height = isStacked
-    ? STACKED_FIGURE_HEIGHT * pictureScale
-    : Math.min(maxHeight * pictureScale, figureWidth / FIGURE_ASPECT_RATIO);
+  const height = Math.min(maxHeight * pictureScale, figureWidth / FIGURE_ASPECT_RATIO);
 
   return (
-    <Card color="illustration" style={isStacked ? styles.column : styles.row}>
+    <Card color="illustration" style={styles.row}>
       <Figure support={support} pose={POSE.rising} height={height} />
-      <View style={isStacked ? styles.stackedText : styles.rowText}>{children}</View>
+      <View style={styles.rowText}>{children}</View>
     </Card>
   );
 }
@@ -50,6 +55,5 @@ const styles = StyleSheet.create({
     paddingRight: 12,
   },
   rowText: { flex: 1, gap: 2 },
-  column: { flexDirection: 'column-reverse', alignItems: 'center' },
-  stackedText: { alignSelf: 'stretch', gap: 2 },
+  textCard: { gap: 2, paddingVertical: 12 },
 });

@@ -12,7 +12,7 @@ import { CalendarCell, type CellStatus } from './CalendarCell';
 
 const CELL_GAP = 6;
 const COLUMN_COUNTS = [6, 5, 3];
-const MIN_CELL_WIDTH_EM = 1.75;
+const MIN_CELL_WIDTH_EM = 1.7;
 const DAY_NUMBERS = Array.from({ length: PLAN_DAY_COUNT }, (_, index) => index + 1);
 
 function describeCalendar(plan: Plan, nextDayNumber: number | null): string {

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   centered: { justifyContent: 'center' },
   actions: { gap: 12 },
   bottomAligned: { marginTop: 'auto' },
-  footer: { alignSelf: 'center', paddingTop: 2, paddingBottom: SIZES.blockGap },
+  footer: { alignSelf: 'center', paddingTop: 4, paddingBottom: SIZES.blockGap },
 });

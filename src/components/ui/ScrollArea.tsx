@@ -16,7 +16,7 @@ function ScrollHint({ isVisible }: { isVisible: boolean }): ReactElement {
 
   return (
     <View aria-hidden style={[styles.hint, { height, borderTopColor: colors.outline }]}>
-      <Text color="secondaryText">More below</Text>
+      <Text color="secondaryText">Scroll for more</Text>
       <Icon name="chevron-down" size={24} color="secondaryText" />
     </View>
   );
@@ -27,7 +27,7 @@ interface ScrollAreaProps {
   children(scrollViewProps: ScrollViewProps): ReactNode;
 }
 
-/** Says "More below" under content that overflows, for users who would not think of scrolling. */
+/** Says "Scroll for more" under content that overflows, for users who would not think of it. */
 export function ScrollArea({ children }: ScrollAreaProps): ReactElement {
   const { isOverflowing, isScrolledToEnd, onAreaLayout, scrollViewProps } = useScrollOverflow();
 

@@ -25,7 +25,8 @@ export function Text({
   isUnderlined = false,
   ref,
 }: TextProps): ReactElement {
-  const { colors, isStacked, text } = useTheme();
+  const { cardContentWidth, colors, text } = useTheme();
+  const lineWidthEm = cardContentWidth / text[variant].fontSize;
   return (
     <NativeText
       ref={ref}
@@ -39,7 +40,7 @@ export function Text({
         textDecorationLine: isUnderlined ? 'underline' : 'none',
       }}
     >
-      {typeof children === 'string' && !isStacked ? joinLastWords(children) : children}
+      {typeof children === 'string' ? joinLastWords(children, lineWidthEm) : children}
     </NativeText>
   );
 }

@@ -30,13 +30,14 @@ export function ResultBar({
   maxCount,
   isHighlighted = false,
 }: ResultBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, pictureScale } = useTheme();
+  const plotHeight = MAX_BAR_HEIGHT * pictureScale;
   const currentYear = useAppSelector(selectCurrentYear);
   const date = formatRecentDate(test.takenAt, 'short', currentYear);
   const height =
     maxCount === null
       ? NUMERAL_HEIGHT
-      : Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * test.count) / Math.max(1, maxCount));
+      : Math.max(MIN_BAR_HEIGHT, (plotHeight * test.count) / Math.max(1, maxCount));
   const holdsNumeral = height >= NUMERAL_HEIGHT;
   const numeral = (
     <Numeral
@@ -53,7 +54,7 @@ export function ResultBar({
       aria-label={`${label}, ${date}: ${formatQuantity(test.count, 'stand')}`}
       style={styles.column}
     >
-      <View style={[styles.plot, maxCount !== null && { height: MAX_BAR_HEIGHT }]}>
+      <View style={[styles.plot, maxCount !== null && { height: plotHeight }]}>
         {!holdsNumeral && numeral}
         <View
           style={[

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useTheme } from '../../../hooks/useTheme';
 import { confirmSet } from '../../../redux/plan/planThunks';
 import { SUPPORT_TEXT } from '../../../services/text/planText';
+import { MovementPicture } from '../../illustrations/MovementPicture';
 import { FigureCard } from '../../plan/FigureCard';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,6 +14,7 @@ import { SessionStepScreen, type SessionStepProps } from './SessionStepScreen';
 
 export function SetStep({ session, onFinishEarly }: SessionStepProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { isStacked } = useTheme();
   const [standCount, setStandCount] = useState(session.repsPerSet);
   const setIndex = session.repsDone.length;
   const isLastSet = setIndex === session.sets - 1;
@@ -47,6 +50,7 @@ export function SetStep({ session, onFinishEarly }: SessionStepProps): ReactElem
           Did fewer? Press minus. It counts as half a day.
         </Text>
       </Card>
+      {isStacked && <MovementPicture support={session.support} maxHeight={190} isAnimated />}
     </SessionStepScreen>
   );
 }

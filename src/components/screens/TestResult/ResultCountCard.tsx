@@ -21,7 +21,7 @@ function getCorrectionHint({
   if (recordedCount === 0) return 'Press plus to enter your number. Hold it to go faster.';
   if (recordedCount <= MAX_STRAY_TAP_COUNT)
     return 'Counted aloud? Press plus to enter your number.';
-  return 'Wrong? Press minus or plus.';
+  return 'Not right? Press minus or plus.';
 }
 
 export function ResultCountCard({ draft }: { draft: ResultDraft }): ReactElement {

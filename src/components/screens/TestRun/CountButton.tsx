@@ -21,7 +21,7 @@ const CAPTIONS: Record<CountingMode, string> = {
 
 const NORMAL_COLORS = { fill: 'hero', pressedFill: 'heroTint', content: 'onHero' } as const;
 /** Shows a user who cannot hear the cue that the phone has stopped counting. */
-const ALERT_COLORS = { fill: 'accent', pressedFill: 'accentTint', content: 'onAccent' } as const;
+const ALERT_COLORS = { fill: 'warningSurface', pressedFill: 'tint', content: 'text' } as const;
 
 /** The only component that a tap renders again. */
 function CountNumeral({ size, color }: { size: number; color: ColorName }): ReactElement {

@@ -25,7 +25,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
   const prefersSensor = useAppSelector((state) => selectSettings(state).sensorAssistDefault);
   const isSensorUnavailable = useIsSensorUnavailable();
   const usesSensor = prefersSensor && !isSensorUnavailable;
-  const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you or a helper counts';
+  const sensorDetail = usesSensor ? 'On: you check the total' : 'Off: you do the counting';
 
   useEffect(() => dispatch(prepareCues()), [dispatch]);
 
@@ -77,7 +77,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
       <Text color="secondaryText">
         {usesSensor
           ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
-          : 'With your arms crossed, you cannot tap. On your own? Count aloud and enter the number at the end.'}
+          : 'On your own? Count aloud and enter the number at the end. You cannot tap with your arms crossed, but a helper can.'}
       </Text>
       <Text color="secondaryText">
         Cannot stand up without your hands? Use them, and mark it on the result.
