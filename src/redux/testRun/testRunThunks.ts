@@ -60,11 +60,12 @@ export function extendStopScreen(): AppThunk {
 function finishTest({ isInBackground }: { isInBackground: boolean }): AppThunk {
   return (dispatch, getState, { application, clock }) => {
     const nowMs = clock.getMonotonicTimeMs();
-    const deadlineMs = selectTestRun(getState())?.phaseEndsAtMs;
-    if (deadlineMs !== undefined && nowMs >= deadlineMs) dispatch(deadlineReached());
+    const initialRun = selectTestRun(getState());
+    if (initialRun?.phase !== 'running') return;
+    if (nowMs >= initialRun.phaseEndsAtMs) dispatch(deadlineReached());
 
-    const run = selectTestRun(getState());
-    if (run?.phase !== 'running') return;
+    // Read again, because the sensor may have added a last stand.
+    const run = selectTestRun(getState()) ?? initialRun;
     const draft = createResultDraft(run, nowMs, {
       id: application.createUuid(),
       takenAt: new Date(clock.getWallTimeMs()).toISOString(),

@@ -5,9 +5,9 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import { useLastDefined } from '../../../hooks/useLastDefined';
 import { selectActivePlan } from '../../../redux/plan/planSelectors';
 import {
+  selectLatestTest,
   selectResultDraft,
   selectSettings,
-  selectTestById,
 } from '../../../redux/userData/userDataSelectors';
 import {
   resultDraftDiscarded,
@@ -46,7 +46,8 @@ export function TestResultScreen({
   const isOpen = currentDraft !== null;
   const draft = useLastDefined(currentDraft);
   const settings = useAppSelector(selectSettings);
-  const savedTest = useAppSelector((state) => selectTestById(state, draft?.id ?? null));
+  const latestTest = useAppSelector(selectLatestTest);
+  const savedTest = latestTest?.id === draft?.id ? latestTest : undefined;
   const hasActivePlan = useAppSelector((state) => selectActivePlan(state) !== undefined);
   const [dialog, setDialog] = useState<'discard' | 'saveZero' | null>(null);
 
