@@ -11,7 +11,7 @@ import { POSE } from './figurePoses';
 
 const PLACEMENTS = [
   { caption: 'Phone in front pocket (best)', transform: 'translate(116 171) rotate(97)' },
-  { caption: 'Or held flat to your chest', transform: 'translate(110 122) rotate(4)' },
+  { caption: 'Or held to your chest', transform: 'translate(110 122) rotate(4)' },
 ];
 
 export function PhonePlacementPicture({ figureHeight }: { figureHeight: number }): ReactElement {

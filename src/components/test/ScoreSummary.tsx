@@ -15,7 +15,8 @@ export function ScoreSummary({
   test: TestResult;
   caption: string;
 }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, text } = useTheme();
+  const numeralSize = Math.max(64, 2 * text.body.fontSize);
   const unit = describeCountUnit(test);
   const conditions = listTestConditions(test);
   return (
@@ -24,7 +25,7 @@ export function ScoreSummary({
 
       aria-label={[`${test.count} ${unit}`, caption, ...conditions].join('. ')}
     >
-      <Row leading={<Numeral value={test.count} size={64} />}>
+      <Row leading={<Numeral value={test.count} size={numeralSize} />}>
         <Text variant="strong">{unit}</Text>
         <Text color="secondaryText">{caption}</Text>
       </Row>

@@ -15,6 +15,10 @@ test('leaves a long last word free to wrap', () => {
   );
 });
 
+test('does not join a hyphenated word', () => {
+  expect(joinLastWords('See the 30-day plan', LINE_WIDTH_EM)).toBe('See the 30-day plan');
+});
+
 test('leaves a short label free to wrap', () => {
   expect(joinLastWords('Start set 1', LINE_WIDTH_EM)).toBe('Start set 1');
 });

@@ -14,18 +14,24 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
     { value: prescription.repsPerSet, unit: 'stands per\u00A0set' },
     { value: prescription.restSec, unit: 'seconds of\u00A0rest' },
   ];
-  return (
-    <Card style={isStacked ? styles.stackedCard : styles.card}>
-      {figures.map(({ value, unit }) => (
-        <View
-          key={unit}
-          accessible
+  if (isStacked) {
+    return (
+      <Card style={styles.stackedCard}>
+        {figures.map(({ value, unit }) => (
+          <Text key={unit} color="secondaryText">
+            <Text variant="strong">{value}</Text> {unit}
+          </Text>
+        ))}
+      </Card>
+    );
+  }
 
-          aria-label={`${value} ${unit}`}
-          style={isStacked ? styles.stackedFigure : styles.figure}
-        >
+  return (
+    <Card style={styles.card}>
+      {figures.map(({ value, unit }) => (
+        <View key={unit} accessible aria-label={`${value} ${unit}`} style={styles.figure}>
           <Numeral value={value} size={48} />
-          <Text color="secondaryText" align={isStacked ? 'left' : 'center'}>
+          <Text color="secondaryText" align="center">
             {unit}
           </Text>
         </View>
@@ -37,6 +43,5 @@ export function PrescriptionCard({ prescription }: { prescription: Prescription 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 4, paddingHorizontal: 10, paddingVertical: 14 },
   figure: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
-  stackedCard: { gap: 4 },
-  stackedFigure: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  stackedCard: { gap: 10 },
 });
