@@ -77,7 +77,7 @@ export function TestSetupScreen({ navigation, route }: ScreenProps<'TestSetup'>)
       <Text color="secondaryText">
         {usesSensor
           ? `After Start, you have ${LEAD_IN_SEC} seconds to put the phone in place and sit still. Leave the screen on.`
-          : 'On your own? Count aloud and enter the number at the end. You cannot tap with your arms crossed, but a helper can.'}
+          : 'Crossed arms cannot tap. Have a helper tap, or count aloud and enter the number at the end.'}
       </Text>
       <Text color="secondaryText">
         Cannot stand up without your hands? Use them, and mark it on the result.
