@@ -6,26 +6,36 @@ import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
 /** Corner radii, as fractions of the cell's height. */
-const SQUARE_RADIUS = 0.26;
-const ROUND_RADIUS = 0.5;
+const SQUARE_RADIUS_FRACTION = 0.26;
+const ROUND_RADIUS_FRACTION = 0.5;
 
 interface CellAppearance {
   fill: ColorName;
   border: ColorName;
   text: ColorName;
-  radius: number;
+  radiusFraction: number;
 }
 
 /** Each status differs by shape or outline as well as by color. */
 const APPEARANCES = {
-  done: { fill: 'primary', border: 'primary', text: 'onPrimary', radius: SQUARE_RADIUS },
-  partial: { fill: 'tint', border: 'primary', text: 'text', radius: ROUND_RADIUS },
-  next: { fill: 'accent', border: 'onAccent', text: 'onAccent', radius: SQUARE_RADIUS },
+  done: {
+    fill: 'primary',
+    border: 'primary',
+    text: 'onPrimary',
+    radiusFraction: SQUARE_RADIUS_FRACTION,
+  },
+  partial: { fill: 'tint', border: 'primary', text: 'text', radiusFraction: ROUND_RADIUS_FRACTION },
+  next: {
+    fill: 'accent',
+    border: 'onAccent',
+    text: 'onAccent',
+    radiusFraction: SQUARE_RADIUS_FRACTION,
+  },
   pending: {
     fill: 'background',
     border: 'background',
     text: 'secondaryText',
-    radius: SQUARE_RADIUS,
+    radiusFraction: SQUARE_RADIUS_FRACTION,
   },
 } satisfies Record<string, CellAppearance>;
 
@@ -49,7 +59,7 @@ export function CalendarCell({ dayNumber, status, width }: CalendarCellProps): R
         alignItems: 'center',
         justifyContent: 'center',
         borderWidth: status === 'partial' ? 3 : 2,
-        borderRadius: appearance.radius * height,
+        borderRadius: appearance.radiusFraction * height,
         borderColor: colors[appearance.border],
         backgroundColor: colors[appearance.fill],
       }}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSettings } from '../../redux/userData/userDataSelectors';
-import { compareWithReference } from '../../services/reference/reference';
+import { compareWithReference, isStandardTest } from '../../services/reference/reference';
 import type { TestResult } from '../../services/userData/schema';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { TextLink } from '../ui/TextLink';
@@ -16,7 +16,7 @@ export function SavedTestReference({ test }: { test: TestResult }): ReactElement
   if (reference) return <ReferenceCard reference={reference} />;
   if (birthYear !== null && sex !== null) return null;
   const missingFields = [birthYear === null && 'age', sex === null && 'sex'].filter(Boolean);
-  const purpose = test.completedFullTime && !test.usedHands ? 'to compare' : 'for future tests';
+  const purpose = isStandardTest(test) ? 'to compare' : 'for future tests';
   return (
     <TextLink
       label={`Add your ${missingFields.join(' and ')} ${purpose}`}

@@ -5,7 +5,7 @@ import { MAX_STAND_COUNT } from '../../constants/limits';
 import { SIZES } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useTheme } from '../../hooks/useTheme';
-import { playCue } from '../../redux/cues/cueThunks';
+import { playNumberCue } from '../../redux/cues/cueThunks';
 import { formatQuantity } from '../../services/text/quantities';
 import { Numeral } from './Numeral';
 import { StepButton } from './StepButton';
@@ -27,7 +27,7 @@ export function CountStepper({ count, onChange }: CountStepperProps): ReactEleme
   function changeCount(nextCount: number): void {
     if (nextCount < 0 || nextCount > MAX_STAND_COUNT) return;
     onChange(nextCount);
-    dispatch(playCue({ speech: String(nextCount), haptic: 'pulse' }));
+    dispatch(playNumberCue(nextCount));
   }
 
   return (

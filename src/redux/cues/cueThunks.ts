@@ -30,6 +30,11 @@ export function playCue(cue: Cue): AppThunk {
   };
 }
 
+/** The cue for a count or a countdown number. */
+export function playNumberCue(value: number): AppThunk {
+  return playCue({ speech: String(value), haptic: 'pulse' });
+}
+
 /** Speaks on the user's request, whatever the voice setting. */
 export function speakText(text: string): AppThunk {
   return (_dispatch, _getState, { speech }) => void ignoreFailure(() => speech.speak(text));

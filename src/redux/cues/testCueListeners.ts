@@ -16,7 +16,7 @@ import {
 } from '../testRun/testRunSlice';
 import type { RootState, StartListening } from '../types';
 import { selectSettings } from '../userData/userDataSelectors';
-import { playCue, stopSpeech } from './cueThunks';
+import { playCue, playNumberCue, stopSpeech } from './cueThunks';
 
 const isCountAction = isAnyOf(countTapped, standDetected);
 
@@ -40,7 +40,7 @@ export function addTestCueListeners(startListening: StartListening): void {
       selectCountdownNumber(state) !== selectCountdownNumber(previousState),
     effect: (_action, { dispatch, getState }) => {
       const countdownNumber = selectCountdownNumber(getState());
-      if (countdownNumber) dispatch(playCue({ speech: String(countdownNumber), haptic: 'pulse' }));
+      if (countdownNumber) dispatch(playNumberCue(countdownNumber));
     },
   });
 
@@ -58,7 +58,7 @@ export function addTestCueListeners(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       isCountAction(action) && selectRunCount(state) > selectRunCount(previousState),
     effect: (_action, { dispatch, getState }) =>
-      dispatch(playCue({ speech: String(selectRunCount(getState())), haptic: 'pulse' })),
+      dispatch(playNumberCue(selectRunCount(getState()))),
   });
 
   startListening({

@@ -1,6 +1,6 @@
 import { MIN_DETECTABLE_CHANGE } from '../../constants/limits';
 import { compareTests, type Comparison } from '../plan/comparison';
-import { compareWithReference } from '../reference/reference';
+import { compareWithReference, isStandardTest } from '../reference/reference';
 import { formatDate } from '../text/dates';
 import { describeDifference, describeProgress, PLAN_STATUS_LABELS } from '../text/planText';
 import { formatQuantity } from '../text/quantities';
@@ -32,7 +32,7 @@ function formatTestDate(test: TestResult): string {
 /** Bold when the test departed from the protocol, since its count is then not comparable. */
 function renderConditions(test: TestResult): Markup {
   const conditions = listTestConditions(test);
-  if (!test.completedFullTime || test.usedHands) return html`<b>${conditions.join(' · ')}</b>`;
+  if (!isStandardTest(test)) return html`<b>${conditions.join(' · ')}</b>`;
   return html`${['Full test, no hands', ...conditions].join(' · ')}`;
 }
 

@@ -2,7 +2,7 @@ import { PLAN_DAY_COUNT } from '../../constants/limits';
 import type { Comparison } from '../plan/comparison';
 import { estimateDurationMinutes } from '../plan/prescription';
 import { calculateProgress } from '../plan/progress';
-import type { Plan, PlanDay, Prescription, Support } from '../userData/schema';
+import type { Plan, PlanDay, Prescription, SessionDraft, Support } from '../userData/schema';
 import { formatQuantity, pluralizeNoun } from './quantities';
 
 export const SUPPORT_TEXT: Record<Support, { name: string; instruction: string }> = {
@@ -39,6 +39,11 @@ export function describeSets({ sets, repsPerSet }: Prescription): string {
 
 export function describeDuration(prescription: Prescription): string {
   return `About ${formatQuantity(estimateDurationMinutes(prescription), 'minute')}`;
+}
+
+/** The label of the button that confirms the open set. */
+export function getConfirmSetLabel({ repsDone, sets }: SessionDraft): string {
+  return repsDone.length === sets - 1 ? 'Finish day' : 'Set done';
 }
 
 export function describeDayOutcome({ dayNumber, status }: PlanDay): string {

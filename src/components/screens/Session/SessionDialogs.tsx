@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { sumStands } from '../../../services/plan/session';
+import { getConfirmSetLabel } from '../../../services/text/planText';
 import type { SessionDraft } from '../../../services/userData/schema';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
@@ -15,11 +16,10 @@ function describeConfirmedSets({ repsDone, sets }: SessionDraft): string {
 }
 
 /** Finishing in the middle of a set leaves that set out. */
-function describeOpenSet({ repsDone, sets, restEndsAt }: SessionDraft): string | null {
-  if (restEndsAt !== null) return null;
-  const setNumber = repsDone.length + 1;
-  const buttonLabel = setNumber === sets ? 'Finish day' : 'Set done';
-  return `If you did set ${setNumber}, press “Keep going”, then “${buttonLabel}”.`;
+function describeOpenSet(session: SessionDraft): string | null {
+  if (session.restEndsAt !== null) return null;
+  const setNumber = session.repsDone.length + 1;
+  return `If you did set ${setNumber}, press “Keep going”, then “${getConfirmSetLabel(session)}”.`;
 }
 
 export function FinishDayDialog({ session, ...handlers }: SessionDialogProps): ReactElement {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useTheme } from '../../../hooks/useTheme';
 import { confirmSet } from '../../../redux/plan/planThunks';
-import { SUPPORT_TEXT } from '../../../services/text/planText';
+import { getConfirmSetLabel, SUPPORT_TEXT } from '../../../services/text/planText';
 import { MovementPicture } from '../../illustrations/MovementPicture';
 import { FigureCard } from '../../plan/FigureCard';
 import { Button } from '../../ui/Button';
@@ -24,7 +24,7 @@ export function SetStep({ session, onFinishEarly }: SessionStepProps): ReactElem
       session={session}
       title={`Set ${setIndex + 1} of ${session.sets}`}
       primaryAction={{
-        label: isLastSet ? 'Finish day' : 'Set done',
+        label: getConfirmSetLabel(session),
         icon: 'checkmark',
         hasActivationDelay: true,
         onPress: () => dispatch(confirmSet(setIndex, standCount)),

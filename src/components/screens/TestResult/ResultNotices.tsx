@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { playCue } from '../../../redux/cues/cueThunks';
+import { playNumberCue } from '../../../redux/cues/cueThunks';
 import { resultDraftEdited } from '../../../redux/userData/userDataSlice';
 import { formatQuantity } from '../../../services/text/quantities';
 import type { ResultDraft } from '../../../services/userData/schema';
@@ -15,7 +15,7 @@ export function ResultNotices({ draft }: { draft: ResultDraft }): ReactElement {
 
   function applyLowerCount(): void {
     dispatch(resultDraftEdited({ count: lowerCount }));
-    dispatch(playCue({ speech: String(lowerCount), haptic: 'pulse' }));
+    dispatch(playNumberCue(lowerCount));
   }
 
   return (
